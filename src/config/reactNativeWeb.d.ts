@@ -1,0 +1,16 @@
+import type { KeyboardEvent as KeyEvent } from 'react';
+import 'react-native';
+
+/** Props that react-native-web understands and phones ignore. */
+declare module 'react-native' {
+  interface ViewProps {
+    onKeyDown?: (event: KeyEvent) => void;
+    'aria-current'?: 'page';
+  }
+  interface TextProps {
+    'aria-level'?: number;
+  }
+  interface TextInputProps {
+    'aria-invalid'?: boolean;
+  }
+}

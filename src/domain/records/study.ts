@@ -1,0 +1,36 @@
+import { declareRecord } from './declare';
+import {
+  id,
+  listOf,
+  oneOf,
+  orNull,
+  requiredText,
+  seconds,
+  tags,
+  text,
+  withDefault,
+} from './fields';
+
+export const REPLAY_STATUSES = ['queued', 'watching', 'done'] as const;
+
+export const studyRecords = {
+  replays: declareRecord(
+    {
+      gameId: id,
+      title: requiredText(200),
+      source: oneOf(['link', 'localFile']),
+      uri: requiredText(4000),
+      players: listOf(requiredText(40), 8),
+      profileIds: listOf(id, 8),
+      myCharacterId: orNull(id),
+      opponentCharacterId: orNull(id),
+      status: withDefault(oneOf(REPLAY_STATUSES), 'queued'),
+      lastPositionSec: withDefault(seconds, 0),
+    },
+    { text: ['title', 'players'] },
+  ),
+  replayNotes: declareRecord(
+    { gameId: id, replayId: id, timeSec: seconds, body: text(2000), tags },
+    { parents: ['replayId'], text: ['body', 'tags'], sortBy: 'timeSec' },
+  ),
+};

@@ -1,0 +1,43 @@
+import { Refusal } from '../../domain/refusal';
+import type { SqlDriver } from '../../platform/sqlDriver';
+import { atomically } from './atomically';
+
+/** Migration N is entry N − 1. A released entry is never edited: append a new one. */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE records (
+     id TEXT NOT NULL PRIMARY KEY,
+     type TEXT NOT NULL,
+     created_at INTEGER NOT NULL,
+     updated_at INTEGER NOT NULL,
+     deleted INTEGER NOT NULL,
+     deleted_with_parent INTEGER NOT NULL,
+     pending INTEGER NOT NULL,  -- not yet uploaded
+     authored INTEGER NOT NULL, -- this version's words were written on this device
+     game_id TEXT,
+     parent_id TEXT,
+     second_parent_id TEXT,
+     sort_key,
+     search TEXT,               -- the record's words, folded
+     fields TEXT                -- JSON; null once a tombstone's content is erased
+   );
+   CREATE INDEX records_by_type ON records (type, deleted);
+   CREATE INDEX records_by_game ON records (game_id, type, deleted, sort_key, created_at, parent_id);
+   CREATE INDEX records_by_parent ON records (parent_id, type, deleted, sort_key, created_at);
+   CREATE INDEX records_by_second_parent ON records (second_parent_id, type, deleted)
+     WHERE second_parent_id IS NOT NULL;
+   CREATE INDEX records_pending ON records (pending) WHERE pending = 1;
+
+   -- What never leaves this device: drafts, sync cursors, a running timer.
+   CREATE TABLE local_values (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);`,
+];
+
+/** Brings a database up to date. One written by a newer app is refused and left untouched. */
+export async function migrate(driver: SqlDriver, migrations = MIGRATIONS): Promise<void> {
+  const [row] = await driver.query<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) throw new Refusal('startup.newerDatabase');
+  for (const [at, script] of migrations.entries()) {
+    if (at < version) continue;
+    await atomically(driver, () => driver.exec(`${script}\nPRAGMA user_version = ${at + 1};`));
+  }
+}

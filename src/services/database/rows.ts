@@ -1,0 +1,101 @@
+import {
+  declarationOf,
+  wordsOf,
+  type AnyFields,
+  type Envelope,
+  type RecordType,
+  type Saved,
+} from '../../domain/records';
+import { fold } from '../../domain/text';
+import type { SqlDriver, SqlValue } from '../../platform/sqlDriver';
+
+/** A record of any type, live or deleted, as sync and backups see it. */
+export interface Entry extends Envelope {
+  type: RecordType;
+  /** Null once a tombstone's content is erased. */
+  fields: AnyFields | null;
+}
+
+/** An entry with this device's own marks. */
+export interface StoredEntry extends Entry {
+  pending: boolean;
+  authored: boolean;
+}
+
+export interface Row {
+  id: string;
+  type: RecordType;
+  created_at: number;
+  updated_at: number;
+  deleted: number;
+  deleted_with_parent: number;
+  pending: number;
+  authored: number;
+  fields: string | null;
+}
+
+export const ROW_COLUMNS =
+  'id, type, created_at, updated_at, deleted, deleted_with_parent, pending, authored, fields';
+const DERIVED_COLUMNS = 'game_id, parent_id, second_parent_id, sort_key, search';
+const ROWS_PER_STATEMENT = 500;
+
+export function entryOf(row: Row): StoredEntry {
+  return {
+    id: row.id,
+    type: row.type,
+    createdAt: row.created_at,
+    updatedAt: row.updated_at,
+    deleted: row.deleted === 1,
+    deletedWithParent: row.deleted_with_parent === 1,
+    pending: row.pending === 1,
+    authored: row.authored === 1,
+    fields: row.fields === null ? null : (JSON.parse(row.fields) as AnyFields),
+  };
+}
+
+/** The flat form that screens use: fields and envelope side by side. */
+export function recordOf<T extends RecordType>(entry: Entry): Saved<T> {
+  const { id, createdAt, updatedAt, deleted, deletedWithParent } = entry;
+  return { ...entry.fields, id, createdAt, updatedAt, deleted, deletedWithParent } as Saved<T>;
+}
+
+function valuesOf(entry: StoredEntry): SqlValue[] {
+  const { parents, sortBy } = declarationOf(entry.type);
+  const field = (name?: string): SqlValue => (name && (entry.fields?.[name] as SqlValue)) ?? null;
+  const sortKey = field(sortBy);
+  return [
+    entry.id,
+    entry.type,
+    entry.createdAt,
+    entry.updatedAt,
+    Number(entry.deleted),
+    Number(entry.deletedWithParent),
+    Number(entry.pending),
+    Number(entry.authored),
+    entry.fields && JSON.stringify(entry.fields),
+    field('gameId'),
+    field(parents?.[0]),
+    field(parents?.[1]),
+    typeof sortKey === 'string' ? fold(sortKey) : sortKey,
+    entry.fields && (fold(wordsOf(entry.type, entry.fields).join(' ')) || null),
+  ];
+}
+
+export type OnProgress = (done: number, total: number) => void;
+
+/** Writes entries as they are, replacing any with the same id. */
+export async function writeRows(
+  driver: SqlDriver,
+  entries: readonly StoredEntry[],
+  onProgress?: OnProgress,
+): Promise<void> {
+  for (let from = 0; from < entries.length; from += ROWS_PER_STATEMENT) {
+    const rows = entries.slice(from, from + ROWS_PER_STATEMENT).map(valuesOf);
+    const slots = rows.map((row) => `(?${',?'.repeat(row.length - 1)})`).join();
+    await driver.query(
+      `INSERT OR REPLACE INTO records (${ROW_COLUMNS}, ${DERIVED_COLUMNS}) VALUES ${slots}`,
+      rows.flat(),
+    );
+    onProgress?.(from + rows.length, entries.length);
+  }
+}
