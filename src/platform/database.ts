@@ -1,0 +1,13 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { claimDatabase } from './shell';
+import type { SqlDriver } from './sqlDriver';
+
+/** Opens this device's database. `onWaiting` is called while another window holds it. */
+export async function openDeviceDatabase(onWaiting: () => void): Promise<SqlDriver> {
+  await claimDatabase(onWaiting);
+  const db = await openDatabaseAsync('hitstop.db');
+  return {
+    exec: (script) => db.execAsync(script),
+    query: (sql, params = []) => db.getAllAsync(sql, [...params]),
+  };
+}

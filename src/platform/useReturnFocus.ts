@@ -1,0 +1,2 @@
+/** Phones move focus back from a dialog themselves. */
+export function useReturnFocus(): void {}
