@@ -1,0 +1,64 @@
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeProvider } from './src/context/ThemeProvider';
+import { useStartup } from './src/context/useStartup';
+import { WorkspaceProvider } from './src/context/workspace';
+import { Shell } from './src/navigation/Shell';
+import { CenteredPage } from './src/screens/shell/CenteredPage';
+import { FailureScreen } from './src/screens/shell/FailureScreen';
+import { Toasts } from './src/screens/shell/Toasts';
+import type { AppServices } from './src/services/appServices';
+
+void preventAutoHideAsync();
+
+interface Props {
+  services: AppServices;
+  /** An entry point's own parts, mounted inside the open workspace. */
+  children?: ReactNode;
+}
+
+function Startup({ services, children }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const startup = useStartup(services);
+  useEffect(() => {
+    if (startup.phase !== 'opening') hideSplash();
+  }, [startup.phase]);
+
+  switch (startup.phase) {
+    case 'opening':
+      return null;
+    case 'elsewhere':
+      return (
+        <CenteredPage title={t('startup.elsewhereTitle')} message={t('startup.elsewhereMessage')} />
+      );
+    case 'failed':
+      return <FailureScreen title={t('startup.failedTitle')} error={startup.error} />;
+    case 'ready':
+      return (
+        <WorkspaceProvider workspace={startup.workspace}>
+          <ErrorBoundary
+            fallbackRender={({ error }) => (
+              <FailureScreen title={t('startup.crashTitle')} error={error} />
+            )}
+          >
+            <Shell />
+            {children}
+          </ErrorBoundary>
+        </WorkspaceProvider>
+      );
+  }
+}
+
+export function App(props: Props): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <Startup {...props} />
+        <Toasts />
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '../App';
+import { openDeviceDatabase } from '../src/platform/database';
+import type { AppServices } from '../src/services/appServices';
+import { DevTools } from './DevTools';
+
+const services: AppServices = { openDatabase: openDeviceDatabase };
+
+registerRootComponent(() => createElement(App, { services }, createElement(DevTools)));

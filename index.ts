@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './App';
+import { openDeviceDatabase } from './src/platform/database';
+import type { AppServices } from './src/services/appServices';
+
+const services: AppServices = { openDatabase: openDeviceDatabase };
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,52 @@
+import { t } from 'i18next';
+import { useCallback, useRef } from 'react';
+import { DOUBLE_TAP_MS } from '../config/timing';
+import type { RecordType } from '../domain/records';
+import type { Transaction } from '../services/database/transaction';
+import { showError, showToast } from './toasts';
+import { useStore } from './workspace';
+
+interface WriteOptions<Result> {
+  /** Names the action, so that a double tap runs it once. Leave out where every tap counts. */
+  once?: string;
+  onDone?: (result: Result) => void;
+}
+
+type Write = <Result>(
+  work: (tx: Transaction) => Promise<Result>,
+  options?: WriteOptions<Result>,
+) => void;
+
+/** Runs a one-tap change. A failure is shown as a toast. */
+export function useWrite(): Write {
+  const store = useStore();
+  const running = useRef(new Set<string | undefined>());
+  return useCallback<Write>(
+    (work, { once, onDone } = {}) => {
+      if (running.current.has(once)) return;
+      const written = store.write(work).then(onDone, showError);
+      if (!once) return;
+      running.current.add(once);
+      const tapOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+      void Promise.all([written, tapOver]).finally(() => running.current.delete(once));
+    },
+    [store],
+  );
+}
+
+/** The one way to delete a record: at once, with Undo in the toast. */
+export function useDelete(): (type: RecordType, id: string, onDone?: () => void) => void {
+  const write = useWrite();
+  return useCallback(
+    (type, id, onDone) => {
+      const undo = { label: t('common.undo'), onPress: () => write((tx) => tx.restore(type, id)) };
+      write((tx) => tx.remove(type, id), {
+        onDone: () => {
+          showToast(t('common.deleted', { kind: t(`kinds.${type}`) }), undo);
+          onDone?.();
+        },
+      });
+    },
+    [write],
+  );
+}

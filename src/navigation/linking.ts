@@ -1,0 +1,32 @@
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { ROUTE_NAMES, ROUTES, tabOf, TABS, type RouteName, type TabName } from '../screens/routes';
+
+const addresses = {
+  screens: Object.fromEntries(ROUTE_NAMES.map((name) => [name, ROUTES[name].path])),
+};
+
+/** An address names a screen and not a tab: any tab can show any screen. */
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: ['hitstop://'],
+  getStateFromPath(path) {
+    const route = getStateFromPath(path, addresses)?.routes[0] ?? { name: 'Home' };
+    const { name, params } = route;
+    return { routes: [{ name: tabOf(name as RouteName), state: { routes: [{ name, params }] } }] };
+  },
+  getPathFromState(state) {
+    const { name = 'Home', params } = findFocusedRoute(state) ?? {};
+    if (!(name in TABS)) return getPathFromState({ routes: [{ name, params }] }, addresses);
+    // A tab whose stack has not drawn yet.
+    const { screen = TABS[name as TabName].sections[0], params: inner } = (params ?? {}) as {
+      screen?: RouteName;
+      params?: object;
+    };
+    return getPathFromState({ routes: [{ name: screen, params: inner }] }, addresses);
+  },
+};

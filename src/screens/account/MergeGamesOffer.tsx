@@ -1,0 +1,3 @@
+export function MergeGamesOffer(): null {
+  return null;
+}

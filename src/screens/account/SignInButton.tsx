@@ -1,0 +1,3 @@
+export function SignInButton(_props: { onSignedIn?: () => void }): null {
+  return null;
+}

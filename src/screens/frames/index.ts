@@ -1,0 +1,2 @@
+export { FramesScreen } from './FramesScreen';
+export { FrameImportScreen } from './FrameImportScreen';

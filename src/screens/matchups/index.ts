@@ -1,0 +1,1 @@
+export { MatchupsScreen } from './MatchupsScreen';

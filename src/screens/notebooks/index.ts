@@ -1,0 +1,1 @@
+export { NotebooksScreen } from './NotebooksScreen';

@@ -1,0 +1,3 @@
+export { PaywallScreen } from './PaywallScreen';
+export { TermsScreen } from './TermsScreen';
+export { PrivacyScreen } from './PrivacyScreen';

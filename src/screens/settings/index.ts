@@ -1,0 +1,2 @@
+export { GamesScreen } from '../games/GamesScreen';
+export { SettingsScreen } from './SettingsScreen';

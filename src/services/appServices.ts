@@ -1,0 +1,9 @@
+import type { SqlDriver } from '../platform/sqlDriver';
+import type { MediaStore } from './mediaStore';
+
+/** What an entry point hands to the app. */
+export interface AppServices {
+  openDatabase(onWaiting: () => void): Promise<SqlDriver>;
+  /** Keeps copies of picked videos. Without one, a replay refers to the file where it lies. */
+  mediaStore?: MediaStore;
+}

@@ -1,0 +1,32 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
+}));
+
+// Cached queries must not keep the test process alive until they expire.
+const unref = (start) => (callback, delay) => {
+  const timer = start(callback, delay);
+  if (delay > 0) timer.unref?.();
+  return timer;
+};
+jest.requireActual('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: unref((...timer) => setTimeout(...timer)),
+  setInterval: unref((...timer) => setInterval(...timer)),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
