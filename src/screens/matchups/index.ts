@@ -1,1 +1,2 @@
 export { MatchupsScreen } from './MatchupsScreen';
+export { MatchupNoteSheet } from './MatchupNoteSheet';

@@ -1,1 +1,2 @@
 export { TechScreen } from './TechScreen';
+export { TechSheet } from './TechSheet';
