@@ -9,6 +9,7 @@ declare module 'react-native' {
   }
   interface TextProps {
     'aria-level'?: number;
+    href?: string;
   }
   interface TextInputProps {
     'aria-invalid'?: boolean;
