@@ -1,2 +1,3 @@
 export { FramesScreen } from './FramesScreen';
 export { FrameImportScreen } from './FrameImportScreen';
+export { MoveSheet } from './MoveSheet';
