@@ -14,21 +14,25 @@ import {
   whole,
 } from './fields';
 
+export const FOCUS_KINDS = ['text', 'tech', 'matchup'] as const;
+
 const tally = whole(0, 1_000_000);
 
 export const trainingRecords = {
   focusItems: declareRecord(
     {
       gameId: id,
-      refType: oneOf(['tech', 'matchup', 'text']),
+      refType: oneOf(FOCUS_KINDS),
       /** A tech, or a matchup's opponent character. The item outlives it. */
       refId: orNull(id),
+      /** Its name when it was linked, shown once it is gone. */
+      refName: text(120),
       text: orNull(requiredText(2000)),
       order: position,
       done: flag,
       origin,
     },
-    { text: ['text'], sortBy: 'order' },
+    { text: ['text', 'refName'], sortBy: 'order' },
   ),
   drills: declareRecord(
     {

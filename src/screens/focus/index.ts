@@ -1,1 +1,2 @@
 export { FocusScreen } from './FocusScreen';
+export { FocusSheet } from './FocusSheet';

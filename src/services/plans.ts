@@ -1,0 +1,56 @@
+import { dateOf } from '../domain/days';
+import { startRun } from '../domain/planRun';
+import type { Saved } from '../domain/records';
+import { Refusal } from '../domain/refusal';
+import type { Reader } from './database/reader';
+import { recordOf } from './database/rows';
+import type { Transaction } from './database/transaction';
+
+export type Plan = Saved<'plans'>;
+export type Step = Saved<'planSteps'> & { drill: Saved<'drills'> };
+
+/** A plan's steps in order. One whose drill has not arrived from another device yet is left out. */
+export async function listSteps(db: Reader, planId: string): Promise<Step[]> {
+  const steps = await db.list('planSteps', { where: { planId } });
+  const drills = await db.list('drills', { where: { id: steps.map((step) => step.drillId) } });
+  return steps.flatMap((step) => {
+    const drill = drills.find(({ id }) => id === step.drillId);
+    return drill ? [{ ...step, drill }] : [];
+  });
+}
+
+/** The plans with steps that fall on a day: on its weekday, or with no weekdays chosen. */
+export async function plansOn(
+  db: Reader,
+  gameId: string,
+  day: string,
+  limit: number,
+): Promise<Plan[]> {
+  const found = await db.entries(
+    `game_id = ? AND type = 'plans' AND deleted = 0
+     AND (json_array_length(fields, '$.weekdays') = 0
+       OR ? IN (SELECT value FROM json_each(fields, '$.weekdays')))
+     AND EXISTS (
+       SELECT 1 FROM records AS step INDEXED BY records_by_parent
+       WHERE step.parent_id = records.id AND step.type = 'planSteps' AND step.deleted = 0)
+     ORDER BY sort_key, created_at LIMIT ?`,
+    [gameId, dateOf(day).getDay(), limit],
+  );
+  return found.map((entry) => recordOf<'plans'>(entry));
+}
+
+/** Where this device keeps a plan's `PlanRun`. */
+export const runKey = (planId: string): string => `planRun:${planId}`;
+
+/** Starts a plan's timer, unless it is under way already. */
+export async function startPlan(tx: Transaction, planId: string, now: number): Promise<void> {
+  if (await tx.local(runKey(planId))) return;
+  const steps = await listSteps(tx, planId);
+  if (steps.length === 0) throw new Refusal('plans.noSteps');
+  const timed = steps.map(({ drillId, drill, minutes }) => ({
+    drillId,
+    name: drill.name,
+    minutes,
+  }));
+  await tx.setLocal(runKey(planId), startRun(timed, now));
+}
