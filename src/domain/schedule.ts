@@ -1,4 +1,4 @@
-import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
+import { createEmptyCard, fsrs, Rating, type Card } from 'ts-fsrs';
 import type { Fields } from './records';
 
 export type Review = Pick<Fields<'cardReviews'>, 'correct' | 'reviewedAt'>;
@@ -12,7 +12,7 @@ export function dueAfter(reviews: readonly Review[]): number | null {
   if (reviews.length === 0) return null;
   return [...reviews]
     .sort((a, b) => a.reviewedAt - b.reviewedAt || Number(b.correct) - Number(a.correct))
-    .reduce(
+    .reduce<Card>(
       (card, { reviewedAt, correct }) =>
         scheduler.next(card, new Date(reviewedAt), correct ? Rating.Good : Rating.Again).card,
       createEmptyCard(new Date(0)),

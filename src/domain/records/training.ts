@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { declareRecord } from './declare';
 import {
   day,
@@ -61,7 +62,15 @@ export const trainingRecords = {
     { gameId: id, planId: id, drillId: id, minutes: whole(1, 120), order: position },
     { parents: ['planId', 'drillId'], sortBy: 'order' },
   ),
-  quizzes: declareRecord({ gameId: id, title: requiredText(120) }, { text: ['title'] }),
+  quizzes: declareRecord(
+    {
+      gameId: id,
+      title: requiredText(120),
+      /** The opponent whose frames it was made from. */
+      opponentCharacterId: orNull(id),
+    },
+    { text: ['title'] },
+  ),
   quizCards: declareRecord(
     {
       gameId: id,
@@ -70,6 +79,10 @@ export const trainingRecords = {
       question: requiredText(2000),
       answer: requiredText(2000),
       origin,
+      /** The move that a generated card asks about. */
+      moveId: orNull(id),
+      /** What was generated, so that a refresh can tell an answer the player rewrote. */
+      generated: orNull(v.object({ asks: oneOf(['safety', 'punish']), answer: text(2000) })),
     },
     { parents: ['quizId'], text: ['question', 'answer'], sortBy: 'order' },
   ),
