@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { DOUBLE_TAP_MS } from '../config/timing';
 import { radius, space } from '../styles/theme';
 import { makeStyles, useIsWide } from '../styles/useTheme';
@@ -19,6 +20,10 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+const useOpenCount = create(() => 0);
+
+export const useAnySheetOpen = (): boolean => useOpenCount((count) => count > 0);
+
 /** A dialog: a bottom sheet on phones, centred on wide screens. It shows while it is mounted. */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +36,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const openedAt = useRef(0);
   useEffect(() => {
     openedAt.current = Date.now();
+    useOpenCount.setState((count) => count + 1);
+    return () => useOpenCount.setState((count) => count - 1);
   }, []);
   const closeFromBackdrop = (): void => {
     if (Date.now() - openedAt.current > DOUBLE_TAP_MS) onClose?.();
