@@ -6,4 +6,8 @@ export interface AppServices {
   openDatabase(onWaiting: () => void): Promise<SqlDriver>;
   /** Keeps copies of picked videos. Without one, a replay refers to the file where it lies. */
   mediaStore?: MediaStore;
+  /** Where the built service worker is served. Without one the web app needs the network to start. */
+  serviceWorkerUrl?: string;
+  /** Where the Cloud Functions answer. A build without Firebase settings has none. */
+  functionsUrl?: string;
 }

@@ -1,0 +1,6 @@
+/** A `demo-` project exists only in the emulators. */
+export const PROJECT_ID = 'demo-hitstop';
+
+/** The Auth emulator takes plain JSON as a Google ID token. */
+export const idTokenFor = (email: string, name?: string): string =>
+  JSON.stringify({ sub: email, email, email_verified: true, name });
