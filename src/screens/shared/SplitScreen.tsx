@@ -9,17 +9,24 @@ interface Props extends ScreenProps {
   detail: ReactElement | null;
   /** Fills the pane until a record is opened. Without one, the list takes the whole width. */
   placeholder?: ReactNode;
+  listWidth?: number;
 }
 
 /** A list (`children`) and its detail: side by side on a wide screen, one at a time on a phone. */
-export function SplitScreen({ detail, placeholder, children, ...screen }: Props): ReactElement {
+export function SplitScreen({
+  detail,
+  placeholder,
+  listWidth = size.listPane,
+  children,
+  ...screen
+}: Props): ReactElement {
   const wide = useIsWide();
   if (detail && !wide) return detail;
   const pane = wide && (detail ?? placeholder);
   return (
     <Screen {...screen}>
       <View style={styles.panes}>
-        <View style={pane ? styles.list : styles.rest}>{children}</View>
+        <View style={pane ? [styles.list, { width: listWidth }] : styles.rest}>{children}</View>
         {!!pane && (
           <View style={styles.rest}>
             <InPane value>{pane}</InPane>
@@ -32,6 +39,6 @@ export function SplitScreen({ detail, placeholder, children, ...screen }: Props)
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: size.listPane, maxWidth: '42%' },
+  list: { maxWidth: '42%' },
   rest: { flex: 1 },
 });

@@ -141,12 +141,20 @@ export class Transaction extends Reader {
 
   /** Leaves a tombstone, and deletes the record's descendants with it. */
   remove(type: RecordType, id: string): Promise<void> {
-    return this.setDeleted(type, id, 1);
+    return this.removeMany(type, [id]);
+  }
+
+  removeMany(type: RecordType, ids: readonly string[]): Promise<void> {
+    return this.setDeleted(type, ids, 1);
   }
 
   /** Brings back a deleted record, and whatever was deleted with it. */
   restore(type: RecordType, id: string): Promise<void> {
-    return this.setDeleted(type, id, 0);
+    return this.restoreMany(type, [id]);
+  }
+
+  restoreMany(type: RecordType, ids: readonly string[]): Promise<void> {
+    return this.setDeleted(type, ids, 0);
   }
 
   /** Stores a value that stays on this device. Null removes it. */
@@ -178,15 +186,20 @@ export class Transaction extends Reader {
     for (const type of await cascade(this.driver, ids)) this.changed.add(type);
   }
 
-  private async setDeleted(type: RecordType, id: string, deleted: 0 | 1): Promise<void> {
+  private async setDeleted(
+    type: RecordType,
+    ids: readonly string[],
+    deleted: 0 | 1,
+  ): Promise<void> {
     await this.sql(
       `UPDATE records
        SET deleted = ?, deleted_with_parent = 0, updated_at = max(?, updated_at + 1), pending = 1
-       WHERE id = ? AND +type = ? AND deleted != ? AND fields IS NOT NULL`,
-      [deleted, this.stamps.now(), id, type, deleted],
+       WHERE id IN (SELECT value FROM json_each(?))
+         AND +type = ? AND deleted != ? AND fields IS NOT NULL`,
+      [deleted, this.stamps.now(), JSON.stringify(ids), type, deleted],
     );
     this.changed.add(type);
-    await this.cascade([id]);
+    await this.cascade(ids);
   }
 }
 
