@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Badge } from '../../components/Badge';
+import { Icon, IconSquare, type IconName } from '../../components/Icon';
+import { Column } from '../../components/Layout';
+import { RowButton } from '../../components/RowButton';
+import { Text } from '../../components/Text';
+import type { RecordType } from '../../domain/records';
+import type { Part } from '../../domain/search/excerpt';
+import { formatTimecode } from '../../domain/timecode';
+import type { Quoted } from '../../services/hits';
+import { space, type Tone } from '../../styles/theme';
+import { makeStyles } from '../../styles/useTheme';
+import { openRecord } from './openRecord';
+
+const LOOKS: Partial<Record<RecordType, [IconName, Tone]>> = {
+  characters: ['people-outline', 'cyan'],
+  matchupNotes: ['people-outline', 'cyan'],
+  notebooks: ['book-outline', 'cyan'],
+  techs: ['flash-outline', 'orange'],
+  replays: ['film-outline', 'purple'],
+  replayNotes: ['film-outline', 'purple'],
+  playerProfiles: ['person-outline', 'orange'],
+  rankEntries: ['trending-up-outline', 'cyan'],
+  focusItems: ['flag-outline', 'orange'],
+  drills: ['barbell-outline', 'good'],
+  plans: ['timer-outline', 'good'],
+  quizzes: ['albums-outline', 'purple'],
+  quizCards: ['help-circle-outline', 'purple'],
+};
+
+/** Text with its matches marked. */
+export function Excerpt({ parts, small }: { parts: Part[]; small?: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text variant={small ? 'small' : 'body'}>
+      {parts.map(({ text, span }, at) =>
+        span ? (
+          <Text key={at} variant={small ? 'label' : 'strong'} tone="orange" style={styles.mark}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+/** A found record: where it is, and the words that matched. It opens in place. */
+export function HitRow({ hit }: { hit: Quoted }): ReactElement {
+  const { type, record, place, excerpt } = hit;
+  const [icon, tone] = LOOKS[type] ?? ['document-text-outline', 'cyan'];
+  return (
+    <RowButton onPress={() => openRecord(type, record)}>
+      <IconSquare name={icon} tone={tone} />
+      <Column grow gap={2}>
+        {!!place && (
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {place}
+          </Text>
+        )}
+        <Excerpt parts={excerpt} />
+      </Column>
+      {'timeSec' in record ? (
+        <Badge label={formatTimecode(record.timeSec)} />
+      ) : (
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      )}
+    </RowButton>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  mark: { backgroundColor: theme.tint.orange, borderRadius: space.xs },
+}));
