@@ -1,11 +1,11 @@
+import { MOVE_LIMITS } from '../records/frames';
 import type { FrameColumn, Frames } from './move';
 
-const MOST_FRAMES = 9999;
 /** The number that counts always leads the cell, so no more than this is read. */
 const LEAD = 60;
 
 /** A fraction, a percentage, an ordinal, or a range that a spreadsheet turned into a date. */
-const NOT_FRAMES = /^[+-]?\d+(\.\d*[1-9]|(\.0+)? ?%|(st|nd|rd|th)\b|-([a-z]{3}|$)|月|e[+-]?\d)/;
+const NOT_FRAMES = /^[+-]?\d+(\.\d*[1-9]|(\.0+)? ?%|(st|nd|rd|th)\b|-[a-z]{3}|月|e[+-]?\d)/;
 const DATE = /^(\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[-/]\d\d?[-/]\d{4})/;
 const STARTUP = /^i? ?(\d+f?(?: ?\+ ?\d+f?)*)/;
 const KNOCKDOWN = /^(?:(?:soft|hard|sliding) )?(?:[sh]?kn?d|knockdown|crumple|ダウン|다운)[ :(]*/;
@@ -22,7 +22,8 @@ function plain(cell: string): string {
     .replace(/\s+/g, ' ')
     .replace(/^['=]+ ?/, '')
     .replace(/^(±|\+\/?-) ?(?=0)/, '')
-    .replace(/^([+-]) /, '$1');
+    .replace(/^([+-]) /, '$1')
+    .replace(/^[+-]?\d(\.\d+)?e[+-]?\d+$/, (scientific) => String(Number(scientific)));
 }
 
 /** The first active frame. `12 + 3` is the frames before and after a super's flash. */
@@ -33,7 +34,7 @@ function readStartup(text: string): number | undefined {
 
 /** The leading value or, of a range, its worse end. */
 function readAdvantage(text: string): number | undefined {
-  const [, first, last = first] = ADVANTAGE.exec(text) ?? [];
+  const [, first, last = first] = ADVANTAGE.exec(text.replace(/^(\d+)-$/, '-$1')) ?? [];
   return first === undefined ? undefined : Math.min(Number(first), Number(last));
 }
 
@@ -42,7 +43,7 @@ export function readCell(column: FrameColumn, cell: string): number | null {
   const text = column === 'startup' ? plain(cell) : plain(cell).replace(KNOCKDOWN, '');
   if (NOT_FRAMES.test(text) || DATE.test(text)) return null;
   const frames = column === 'startup' ? readStartup(text) : readAdvantage(text);
-  return frames === undefined || Math.abs(frames) > MOST_FRAMES ? null : frames || 0;
+  return frames === undefined || Math.abs(frames) > MOVE_LIMITS.frames ? null : frames || 0;
 }
 
 /** A move's three frame cells, each with its number. */

@@ -1,8 +1,10 @@
 import { declareRecord } from './declare';
 import { id, orNull, position, requiredText, text, whole } from './fields';
 
-const frames = orNull(whole(-9999, 9999));
-const cell = text(1000);
+export const MOVE_LIMITS = { frames: 9999, label: 200, cell: 1000, notes: 10_000, myNotes: 5000 };
+
+const frames = orNull(whole(-MOVE_LIMITS.frames, MOVE_LIMITS.frames));
+const cell = text(MOVE_LIMITS.cell);
 
 export const frameRecords = {
   moveRows: declareRecord(
@@ -10,8 +12,8 @@ export const frameRecords = {
       gameId: id,
       characterId: id,
       order: position,
-      input: requiredText(200),
-      name: text(200),
+      input: requiredText(MOVE_LIMITS.label),
+      name: text(MOVE_LIMITS.label),
       startup: frames,
       onBlock: frames,
       onHit: frames,
@@ -22,9 +24,9 @@ export const frameRecords = {
       damage: cell,
       hitLevel: cell,
       /** Notes from an imported file. The next import replaces them. */
-      notes: text(10_000),
+      notes: text(MOVE_LIMITS.notes),
       /** The player's own words. No import touches them. */
-      myNotes: text(5000),
+      myNotes: text(MOVE_LIMITS.myNotes),
     },
     { parents: ['characterId'], text: ['input', 'name', 'myNotes'], sortBy: 'order' },
   ),
