@@ -1,16 +1,19 @@
 import type { RecordType } from '../../domain/records';
 import type { SqlDriver } from '../../platform/sqlDriver';
 
+/** An SQL condition for the records in a table of ids, and for their children. */
+export const around = (ids: string): string => `rowid IN (
+  SELECT rowid FROM records WHERE id IN ${ids}
+  UNION ALL SELECT rowid FROM records WHERE game_id IN ${ids}
+  UNION ALL SELECT rowid FROM records WHERE parent_id IN ${ids}
+  UNION ALL SELECT rowid FROM records WHERE second_parent_id IN ${ids})`;
+
 const FLIP_OUT_OF_STEP = `
   WITH changed AS (SELECT value FROM json_each(?))
   UPDATE records
   SET deleted = NOT deleted, deleted_with_parent = NOT deleted,
       updated_at = updated_at + 1, pending = 1
-  WHERE rowid IN (
-      SELECT rowid FROM records WHERE id IN changed
-      UNION ALL SELECT rowid FROM records WHERE game_id IN changed
-      UNION ALL SELECT rowid FROM records WHERE parent_id IN changed
-      UNION ALL SELECT rowid FROM records WHERE second_parent_id IN changed)
+  WHERE ${around('changed')}
     AND (NOT deleted OR (deleted_with_parent AND fields IS NOT NULL))
     AND deleted != EXISTS (
       SELECT 1 FROM records AS parent

@@ -11,7 +11,7 @@ export const MIGRATIONS: readonly string[] = [
      updated_at INTEGER NOT NULL,
      deleted INTEGER NOT NULL,
      deleted_with_parent INTEGER NOT NULL,
-     pending INTEGER NOT NULL,  -- not yet uploaded
+     pending INTEGER NOT NULL,  -- 1: not yet uploaded; 2: refused by the cloud and set aside
      authored INTEGER NOT NULL, -- this version's words were written on this device
      game_id TEXT,
      parent_id TEXT,
@@ -25,7 +25,35 @@ export const MIGRATIONS: readonly string[] = [
    CREATE INDEX records_by_parent ON records (parent_id, type, deleted, sort_key, created_at);
    CREATE INDEX records_by_second_parent ON records (second_parent_id, type, deleted)
      WHERE second_parent_id IS NOT NULL;
-   CREATE INDEX records_pending ON records (pending) WHERE pending = 1;
+   CREATE INDEX records_pending ON records (type) WHERE pending = 1;
+   CREATE INDEX records_set_aside ON records (type) WHERE pending = 2;
+
+   -- Merged records whose consequences are still to be drawn, and any content that they erased.
+   CREATE TABLE unsettled (id TEXT NOT NULL PRIMARY KEY, erased_fields TEXT) WITHOUT ROWID;
+
+   -- Words written on this device that a merge replaced.
+   CREATE TABLE lost_texts (
+     id TEXT NOT NULL PRIMARY KEY,
+     record_id TEXT NOT NULL,
+     type TEXT NOT NULL,
+     fields TEXT NOT NULL,
+     lost_at INTEGER NOT NULL
+   );
+
+   -- When each quiz card is next due: a cache of replaying its reviews. The triggers blank a
+   -- card's row whenever it or its reviews change, whoever writes them.
+   CREATE TABLE card_schedules (card_id TEXT NOT NULL PRIMARY KEY, game_id TEXT, due_at INTEGER);
+   CREATE INDEX card_schedules_by_game ON card_schedules (game_id, due_at);
+   CREATE TRIGGER card_written AFTER INSERT ON records WHEN new.type = 'quizCards'
+   BEGIN REPLACE INTO card_schedules (card_id) VALUES (new.id); END;
+   CREATE TRIGGER review_written AFTER INSERT ON records
+   WHEN new.type = 'cardReviews' AND new.parent_id IS NOT NULL
+   BEGIN REPLACE INTO card_schedules (card_id) VALUES (new.parent_id); END;
+   CREATE TRIGGER review_changed AFTER UPDATE OF deleted, game_id ON records
+   WHEN old.type = 'cardReviews' AND old.parent_id IS NOT NULL
+   BEGIN REPLACE INTO card_schedules (card_id) VALUES (old.parent_id); END;
+   CREATE TRIGGER card_erased AFTER DELETE ON records WHEN old.type = 'quizCards'
+   BEGIN DELETE FROM card_schedules WHERE card_id = old.id; END;
 
    -- What never leaves this device: drafts, sync cursors, a running timer.
    CREATE TABLE local_values (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);`,
