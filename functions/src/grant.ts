@@ -22,22 +22,7 @@ export interface Presented extends Standing {
 /** What was learnt about the subscriptions that an account already has, by document id. */
 export type Findings = Map<string, Partial<Subscription>>;
 
-async function setProClaim(uid: string, pro: boolean): Promise<void> {
-  try {
-    const { customClaims = {} } = await getAuth().getUser(uid);
-    if (pro === Boolean(customClaims.pro)) return;
-    await getAuth().setCustomUserClaims(uid, { ...customClaims, pro });
-  } catch (error) {
-    throw isUserGone(error) ? signInRequired() : error;
-  }
-}
-
-/** Saves what the stores said, and sets the account's Pro state from it, in one transaction. */
-export function grant(
-  uid: string,
-  findings: Findings,
-  presented?: Presented,
-): Promise<Entitlement> {
+function save(uid: string, findings: Findings, presented?: Presented): Promise<Entitlement> {
   return getFirestore().runTransaction(async (tx) => {
     const user = await tx.get(userDoc(uid));
     const { docs } = await tx.get(subscriptionsOf(uid));
@@ -65,9 +50,32 @@ export function grant(
     if (proUntil !== null) tx.set(user.ref, { pro, proUntil });
     else if (user.exists) tx.delete(user.ref);
 
-    // Inside the transaction, so that racing calls leave the claim as they leave the document, and
-    // so that the still valid token of a deleted account commits nothing.
-    await setProClaim(uid, pro);
+    // A deleted account's token stays valid for up to an hour. This throws for it, saving nothing.
+    await getAuth().getUser(uid);
     return entitlement;
   });
+}
+
+/** A claim is outside any transaction, so it is checked again in case another call raced this one. */
+async function matchClaimToDocument(uid: string): Promise<void> {
+  const [{ customClaims }, user] = await Promise.all([getAuth().getUser(uid), userDoc(uid).get()]);
+  const pro = user.get('pro') === true;
+  if (pro === (customClaims?.pro === true)) return;
+  await getAuth().setCustomUserClaims(uid, { ...customClaims, pro });
+  await matchClaimToDocument(uid);
+}
+
+/** Saves what the stores said, and sets the account's `proUntil` and `pro` claim from it. */
+export async function grant(
+  uid: string,
+  findings: Findings,
+  presented?: Presented,
+): Promise<Entitlement> {
+  try {
+    const entitlement = await save(uid, findings, presented);
+    await matchClaimToDocument(uid);
+    return entitlement;
+  } catch (error) {
+    throw isUserGone(error) ? signInRequired() : error;
+  }
 }

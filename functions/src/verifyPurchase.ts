@@ -4,7 +4,7 @@ import { warn } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { STORE_NAMES, type Entitlement, type Receipt } from './contract';
 import { grant, type Presented } from './grant';
-import { InvalidReceipt, type Stores } from './stores/store';
+import { InvalidReceipt, type Standing, type Stores } from './stores/store';
 import { subscriptionsOf, type Subscription } from './subscriptions';
 
 const STORE_TIMEOUT_MS = 10_000;
@@ -30,6 +30,15 @@ function inTime<T>(answer: Promise<T>): Promise<T> {
   return Promise.race([answer, tooLate]);
 }
 
+/** Play refunds what nobody acknowledges. The app does it too, but may not be opened in time. */
+async function acknowledge(standing: Standing): Promise<void> {
+  try {
+    if (standing.acknowledge) await inTime(standing.acknowledge());
+  } catch (error) {
+    warn('A purchase was not acknowledged', { reason: String(error) });
+  }
+}
+
 async function examine(stores: Stores, { store: name, token }: Receipt): Promise<Presented> {
   try {
     const store = stores[name]();
@@ -49,8 +58,9 @@ async function askAgain(
   { store, reference }: Subscription,
 ): Promise<Partial<Subscription>> {
   try {
-    const { expiresAt, renews } = await inTime(stores[store]().lookUp(reference));
-    return { expiresAt, renews, unconfirmed: false };
+    const standing = await inTime(stores[store]().lookUp(reference));
+    await acknowledge(standing);
+    return { expiresAt: standing.expiresAt, renews: standing.renews, unconfirmed: false };
   } catch (error) {
     if (error instanceof InvalidReceipt) return { renews: false, unconfirmed: false };
     warn('A subscription was not confirmed', { store, reason: String(error) });
@@ -69,12 +79,7 @@ async function refresh(stores: Stores, uid: string): Promise<Entitlement> {
 async function redeem(stores: Stores, uid: string, receipt: Receipt): Promise<Entitlement> {
   const presented = await examine(stores, receipt);
   const entitlement = await grant(uid, new Map(), presented);
-  // Play refunds what nobody acknowledges. The app does it too, but may never get this answer.
-  if (presented.acknowledge) {
-    await inTime(presented.acknowledge()).catch((error: unknown) =>
-      warn('A purchase was not acknowledged', { reason: String(error) }),
-    );
-  }
+  await acknowledge(presented);
   return entitlement;
 }
 
