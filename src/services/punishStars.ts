@@ -2,7 +2,7 @@ import type { Move } from '../domain/frames/move';
 import { isFastEnough } from '../domain/punishes';
 import type { Saved } from '../domain/records';
 import type { Reader } from './database/reader';
-import type { Topic } from './database/transaction';
+import type { Topic, Transaction } from './database/transaction';
 
 export type Answer = Move | Saved<'techs'>;
 
@@ -21,7 +21,7 @@ export const isMove = (answer: Answer): answer is Move => 'input' in answer;
 export const labelOf = (answer: Answer): string => (isMove(answer) ? answer.input : answer.name);
 
 /** False only once the frames rule an answer out. A tech has none to go by. */
-export const stillWorks = ({ move, answer }: StarredPunish): boolean =>
+export const stillWorks = ({ move, answer }: Pick<StarredPunish, 'move' | 'answer'>): boolean =>
   !isMove(answer) || isFastEnough(answer.startup, move.onBlock) !== false;
 
 /** Whether a star applies when playing this character. Without one, all do. */
@@ -55,4 +55,20 @@ export async function listStarredPunishes(
   return [...punishes.values()].sort(
     (a, b) => (b.move.onBlock ?? 0) - (a.move.onBlock ?? 0) || a.move.order - b.move.order,
   );
+}
+
+export async function addStar(
+  tx: Transaction,
+  move: Move,
+  answer: Answer,
+  myCharacterId: string,
+): Promise<void> {
+  await tx.create('punishStars', {
+    gameId: move.gameId,
+    opponentCharacterId: move.characterId,
+    myCharacterId,
+    moveId: move.id,
+    answerType: isMove(answer) ? 'move' : 'tech',
+    answerId: answer.id,
+  });
 }

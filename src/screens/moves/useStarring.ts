@@ -1,0 +1,39 @@
+import { t } from 'i18next';
+import { useWrite } from '../../context/actions';
+import { showToast } from '../../context/toasts';
+import type { Move } from '../../domain/frames/move';
+import { addStar, labelOf, type Answer, type StarredPunish } from '../../services/punishStars';
+
+export interface Starring {
+  starred: boolean;
+  onToggle: () => void;
+}
+
+/** For each answer to a move: whether it is starred, and the tap that changes that. */
+export function useStarring(
+  move: Move,
+  myCharacterId: string,
+  stars: readonly StarredPunish[],
+): (answer: Answer) => Starring {
+  const write = useWrite();
+  return (answer) => {
+    const ids = stars.flatMap((star) => (star.answer.id === answer.id ? star.starIds : []));
+    const once = `star:${answer.id}`;
+    const change = (how: 'remove' | 'restore', options?: Parameters<typeof write>[1]): void =>
+      write(async (tx) => {
+        for (const id of ids) await tx[how]('punishStars', id);
+      }, options);
+    const offerUndo = (): void =>
+      showToast(t('punishes.unstarred', { answer: labelOf(answer) }), {
+        label: t('common.undo'),
+        onPress: () => change('restore'),
+      });
+    return {
+      starred: ids.length > 0,
+      onToggle: () =>
+        ids.length > 0
+          ? change('remove', { once, onDone: offerUndo })
+          : write((tx) => addStar(tx, move, answer, myCharacterId), { once }),
+    };
+  };
+}
