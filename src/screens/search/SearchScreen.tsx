@@ -1,7 +1,88 @@
-import type { ReactElement } from 'react';
+import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { SearchField } from '../../components/SearchField';
+import { QUERY_LIMIT } from '../../domain/search/query';
+import { useShortcuts } from '../../platform/useShortcuts';
+import type { Search } from '../../services/search/searchEverything';
+import { size, space } from '../../styles/theme';
+import { useParams } from '../navigate';
+import type { Routes } from '../routes';
 import { Screen } from '../shared/Screen';
-import { WithGame } from '../shared/WithGame';
+import { ResultList } from './ResultList';
+import { useSearch } from './useSearch';
+
+const EVERY_GROUP = { limit: 5 };
+const PAGE = 50;
 
 export function SearchScreen(): ReactElement {
-  return <WithGame title="Search">{() => <Screen title="Search" />}</WithGame>;
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<Routes, 'Search'>>();
+  const [text, setText] = useState(useParams<'Search'>().q ?? '');
+  const [extent, setExtent] = useState<Pick<Search, 'only' | 'limit'>>(EVERY_GROUP);
+  const tooLong = text.length > QUERY_LIMIT;
+  const results = useSearch({ ...extent, query: tooLong ? '' : text.trim() });
+  const field = useRef<TextInput>(null);
+  useShortcuts({ '$mod+k': () => field.current?.focus() }, useIsFocused());
+
+  const change = (typed: string): void => {
+    setText(typed);
+    setExtent(EVERY_GROUP);
+  };
+  const clear = (): void => {
+    change('');
+    field.current?.focus();
+  };
+  return (
+    <Screen title={t('sections.Search')}>
+      <Column style={styles.top}>
+        <SearchField
+          ref={field}
+          autoFocus
+          label={t('searchAll.label')}
+          value={text}
+          onChange={change}
+          // Browsers limit how often an address may change, so it follows when typing is over.
+          onBlur={() => navigation.setParams({ q: text || undefined })}
+        />
+        {tooLong && (
+          <Banner
+            tone="bad"
+            message={t('invalid.tooLong', { length: text.length, limit: QUERY_LIMIT })}
+          />
+        )}
+      </Column>
+      {!!results?.groups.length && (
+        <ResultList
+          results={results}
+          onNarrow={(only) => setExtent(only ? { only, limit: PAGE } : EVERY_GROUP)}
+          onEndReached={() => setExtent({ only: results.only, limit: results.limit * 2 })}
+        />
+      )}
+      {results?.groups.length === 0 && (
+        <Page>
+          <EmptyState
+            icon="search"
+            message={t(results.query ? 'searchAll.nothing' : 'searchAll.intro', {
+              query: results.query,
+            })}
+            action={
+              results.query
+                ? { kind: 'secondary', label: t('searchAll.clear'), onPress: clear }
+                : undefined
+            }
+          />
+        </Page>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  top: { maxWidth: size.column, padding: space.md, paddingBottom: space.xs },
+});

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
+import { Excerpt } from '../../components/Excerpt';
 import { Icon, IconSquare, type IconName } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { RowButton } from '../../components/RowButton';
 import { Text } from '../../components/Text';
 import type { RecordType } from '../../domain/records';
-import type { Part } from '../../domain/search/excerpt';
 import { formatTimecode } from '../../domain/timecode';
 import type { Quoted } from '../../services/hits';
-import { space, type Tone } from '../../styles/theme';
-import { makeStyles } from '../../styles/useTheme';
+import type { Tone } from '../../styles/theme';
 import { openRecord } from './openRecord';
 
 const LOOKS: Partial<Record<RecordType, [IconName, Tone]>> = {
@@ -27,24 +26,6 @@ const LOOKS: Partial<Record<RecordType, [IconName, Tone]>> = {
   quizzes: ['albums-outline', 'purple'],
   quizCards: ['help-circle-outline', 'purple'],
 };
-
-/** Text with its matches marked. */
-export function Excerpt({ parts, small }: { parts: Part[]; small?: boolean }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Text variant={small ? 'small' : 'body'}>
-      {parts.map(({ text, span }, at) =>
-        span ? (
-          <Text key={at} variant={small ? 'label' : 'strong'} tone="orange" style={styles.mark}>
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  );
-}
 
 /** A found record: where it is, and the words that matched. It opens in place. */
 export function HitRow({ hit }: { hit: Quoted }): ReactElement {
@@ -69,7 +50,3 @@ export function HitRow({ hit }: { hit: Quoted }): ReactElement {
     </RowButton>
   );
 }
-
-const useStyles = makeStyles((theme) => ({
-  mark: { backgroundColor: theme.tint.orange, borderRadius: space.xs },
-}));

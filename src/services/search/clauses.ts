@@ -1,4 +1,6 @@
-import type { Clause } from '../database/query';
+import { unmarked } from '../../domain/liveNotation/spellings';
+import { variantsOf } from '../../domain/search/query';
+import { contains, type Clause } from '../database/query';
 
 const joined = (clauses: readonly Clause[], word: string, none: string): Clause => ({
   sql: `(${clauses.map(({ sql }) => sql).join(word) || none})`,
@@ -8,22 +10,41 @@ const joined = (clauses: readonly Clause[], word: string, none: string): Clause 
 export const allOf = (clauses: readonly Clause[]): Clause => joined(clauses, ' AND ', '1');
 export const anyOf = (clauses: readonly Clause[]): Clause => joined(clauses, ' OR ', '0');
 
-/** SQL's own `unmarked`. It is slow, so a cheap pattern goes before it. */
-const unmarked = (column: string): string =>
-  [...' +/.'].reduce((sql, mark) => `replace(${sql}, '${mark}', '')`, column);
+/** A column without these marks. That is slow, so a cheap pattern always goes before it. */
+const without = (marks: string, column: string): string =>
+  [...marks].reduce((sql, mark) => `replace(${sql}, '${mark}', '')`, column);
 
-/** A pattern for the characters in order. A wildcard among them only lets more through. */
+/** A pattern for the first characters in order. A wildcard among them only lets more through. */
 const inOrder = (bare: string): string => `${[...bare].slice(0, 8).join('%')}%`;
 
 /** A condition that the record's words hold an unmarked input, with or without its marks. */
 export const spells = (bare: string): Clause => ({
-  sql: `(search LIKE ? AND instr(${unmarked('search')}, ?))`,
+  sql: `(search LIKE ? AND instr(${without(' +/.', 'search')}, ?))`,
   params: [`%${inOrder(bare)}`, bare],
 });
 
-/** A condition that a move's input, with which its words begin, is this one but for its marks. */
-export const inputIs = (bare: string): Clause => ({
-  sql: `(search LIKE ? AND
-    ${unmarked(`substr(search, 1, length(json_extract(fields, '$.input')))`)} = ?)`,
-  params: [inOrder(bare), bare],
+/** A condition that a move's input, with which its words begin, is this key but for any marks. */
+export function inputIs(key: string): Clause {
+  const bare = unmarked(key).replaceAll(',', '');
+  const input = `substr(search, 1, length(json_extract(fields, '$.input')))`;
+  return {
+    sql: `(search LIKE ? AND ${without(' +/.,', input)} = ?)`,
+    params: [inOrder(bare), bare],
+  };
+}
+
+/** A condition that the record's words hold a folded word in one of its variants. */
+export function holds(word: string): Clause {
+  const variants = variantsOf(word);
+  if (variants.length === 1) return contains(word);
+  // Every variant has the last letter before a mark or the first button.
+  const joint = unmarked(word).replace(/^.*([a-z])(\d).*$/, '*$1[+.$2]*');
+  return allOf([{ sql: 'search GLOB ?', params: [joint] }, anyOf(variants.map(contains))]);
+}
+
+/** A condition that a note, a tech or a replay is about a character. A replay's notes are too. */
+export const isAbout = (characterId: string): Clause => ({
+  sql: `(type != 'moveRows' AND instr(iif(type = 'replayNotes',
+    (SELECT fields FROM records AS replay WHERE replay.id = records.parent_id), fields), ?))`,
+  params: [characterId],
 });

@@ -1,0 +1,133 @@
+import { t } from 'i18next';
+import { inputKey } from '../../domain/frames/moveKey';
+import { otherSpellings } from '../../domain/liveNotation/spellings';
+import { readTags, tagLabel } from '../../domain/quickTags';
+import { wordsOf, type RecordType } from '../../domain/records';
+import { excerptOf, type Part } from '../../domain/search/excerpt';
+import { findMatches } from '../../domain/search/matches';
+import { scopeOf, wordsIn, type Scope } from '../../domain/search/query';
+import { rankMoves } from '../../domain/search/rankMoves';
+import { fold } from '../../domain/text';
+import { findCharacter, type Character } from '../characters';
+import type { Clause } from '../database/query';
+import type { Reader } from '../database/reader';
+import { recordOf, type Entry } from '../database/rows';
+import type { Game } from '../games';
+import { asHits, type Quoted } from '../hits';
+import { allOf, anyOf, holds, inputIs, isAbout } from './clauses';
+import { scan } from './scan';
+
+/** What is searched, in the order that results are shown. */
+export const SEARCHED = [
+  'characters',
+  'playerProfiles',
+  'moveRows',
+  'matchupNotes',
+  'replayNotes',
+  'techs',
+  'notebookPages',
+  'replays',
+  'notebooks',
+  'drills',
+  'plans',
+  'quizzes',
+  'quizCards',
+  'focusItems',
+  'rankEntries',
+] as const satisfies RecordType[];
+
+export type Searched = (typeof SEARCHED)[number];
+
+export interface Search {
+  query: string;
+  /** The most results to give of each type. */
+  limit: number;
+  only?: Searched;
+  /** Its moves come first, and its main's before those. */
+  game?: Pick<Game, 'id' | 'mainCharacter'> | null;
+}
+
+export interface ResultGroup {
+  id: Searched;
+  hits: Quoted[];
+  more: boolean;
+}
+
+type Named = Scope<Character> | null;
+
+/** Every word is in the record's text, but it may be about a character without naming them. */
+function wordsClause(query: string, scope: Named): Clause {
+  const all = (words: readonly string[]): Clause => allOf(words.map(holds));
+  const typed = scope
+    ? allOf([
+        all(scope.rest),
+        anyOf([all(scope.naming), ...scope.characters.map(({ id }) => isAbout(id))]),
+      ])
+    : all(wordsIn(query));
+  // A built-in tag is typed in the player's language and stored in English.
+  const [tag = ''] = readTags(query, t);
+  return fold(query).includes(fold(tag)) ? typed : anyOf([typed, holds(fold(tag))]);
+}
+
+/** The named character's moves that the rest of the query finds, then those the scan found. */
+async function orderMoves(
+  db: Reader,
+  { query, game }: Search,
+  { roster, scope, scanned }: { roster: Character[]; scope: Named; scanned: Entry[] },
+): Promise<Entry[]> {
+  const inGame = roster.filter(({ gameId }) => gameId === game?.id);
+  const main = findCharacter(inGame, game?.mainCharacter ?? null);
+  const order = [...(main ? [main] : []), ...inGame, ...roster].map(({ id }) => id);
+  const rank = (entries: Entry[], text: string): string[] =>
+    rankMoves(entries.map(recordOf<'moveRows'>), text, order).map(({ id }) => id);
+
+  const theirs = scope
+    ? await db.entries(
+        `parent_id IN (SELECT value FROM json_each(?)) AND +type = 'moveRows' AND NOT deleted`,
+        [JSON.stringify(scope.characters.map(({ id }) => id))],
+      )
+    : [];
+  const byId = new Map([...theirs, ...scanned].map((entry) => [entry.id, entry]));
+  const ids = new Set([...rank(theirs, scope?.rest.join(' ') ?? ''), ...rank(scanned, query)]);
+  return [...ids].flatMap((id) => byId.get(id) ?? []);
+}
+
+function quote(entry: Entry, query: string): Part[] {
+  if (entry.type === 'moveRows') {
+    // A move's result shows its input and name anyway.
+    const { myNotes } = recordOf<'moveRows'>(entry);
+    const spans = findMatches(myNotes, query);
+    return spans.length > 0 ? excerptOf(myNotes, spans) : [];
+  }
+  const text = wordsOf(entry.type, entry.fields ?? {})
+    .map((words) => (entry.type === 'replayNotes' ? tagLabel(words, t) : words))
+    .join(' · ');
+  return excerptOf(text, findMatches(text, query));
+}
+
+/** Searches every game's records, and groups what it finds by type. */
+export async function searchEverything(db: Reader, search: Search): Promise<ResultGroup[]> {
+  const { query, limit, only } = search;
+  if (!fold(query)) return [];
+  const types = only ? [only] : SEARCHED;
+  const roster = await db.list('characters', { where: { sameAs: null } });
+  const scope = scopeOf(wordsIn(query), roster);
+  const inputs = types.includes('moveRows') ? [inputKey(query), ...otherSpellings(query)] : [];
+  const entries = await scan(db, {
+    types,
+    most: limit + 1,
+    words: wordsClause(query, scope),
+    input: anyOf(inputs.map(inputIs)),
+  });
+
+  const groups = await Promise.all(
+    types.map(async (id) => {
+      const scanned = entries.filter(({ type }) => type === id);
+      const found =
+        id === 'moveRows' ? await orderMoves(db, search, { roster, scope, scanned }) : scanned;
+      const shown = found.slice(0, limit).map((entry) => ({ entry, excerpt: quote(entry, query) }));
+      return { id, hits: await asHits(db, shown), more: found.length > limit };
+    }),
+  );
+  return groups.filter(({ hits }) => hits.length > 0);
+}
