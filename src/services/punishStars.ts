@@ -28,10 +28,10 @@ export const stillWorks = ({ move, answer }: Pick<StarredPunish, 'move' | 'answe
 export const servesCharacter = ({ myCharacterId }: StarredPunish, id?: string | null): boolean =>
   !id || !myCharacterId || myCharacterId === id;
 
-/** The stars on one move or on all of an opponent's, from the least punishable move to the most. */
+/** The stars on a move, an opponent or a game, from the least punishable move to the most. */
 export async function listStarredPunishes(
   db: Reader,
-  where: { moveId: string } | { gameId: string; opponentCharacterId: string },
+  where: { moveId: string } | { gameId: string; opponentCharacterId?: string },
 ): Promise<StarredPunish[]> {
   const stars = await db.list('punishStars', { where });
   if (stars.length === 0) return [];
