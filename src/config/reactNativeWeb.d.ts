@@ -5,7 +5,7 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     onKeyDown?: (event: KeyEvent) => void;
-    'aria-current'?: 'page';
+    'aria-current'?: 'page' | 'time';
   }
   interface TextProps {
     'aria-level'?: number;

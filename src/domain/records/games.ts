@@ -19,6 +19,8 @@ export const gameRecords = {
       notation: withDefault(oneOf(NOTATION_STYLES), 'numpad'),
       /** The one-tap replay tags. Null means the built-in ones, in the player's language. */
       quickTags: orNull(listOf(requiredText(40), 12).wrapped),
+      /** Set on the tombstone of a merged game: the game that took its records. */
+      sameAs: orNull(id),
     },
     { text: ['name'], sortBy: 'sortIndex' },
   ),

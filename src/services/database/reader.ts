@@ -56,6 +56,13 @@ export class Reader {
     return rows.map(entryOf);
   }
 
+  async entriesById(ids: readonly string[]): Promise<Map<string, StoredEntry>> {
+    const found = await this.entries('id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(ids),
+    ]);
+    return new Map(found.map((entry) => [entry.id, entry]));
+  }
+
   /** A value that stays on this device. */
   async local<Value>(key: string): Promise<Value | null> {
     const [row] = await this.sql<{ value: string }>(

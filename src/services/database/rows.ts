@@ -47,7 +47,7 @@ export function entryOf(row: Row): StoredEntry {
     updatedAt: row.updated_at,
     deleted: row.deleted === 1,
     deletedWithParent: row.deleted_with_parent === 1,
-    pending: row.pending === 1,
+    pending: row.pending !== 0,
     authored: row.authored === 1,
     fields: row.fields === null ? null : (JSON.parse(row.fields) as AnyFields),
   };

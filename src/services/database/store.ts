@@ -24,6 +24,8 @@ export class Store extends Reader {
 
   static async open(driver: SqlDriver, device: Stamps): Promise<Store> {
     await migrate(driver);
+    // Erased text must not linger in the file's free pages.
+    await driver.exec('PRAGMA secure_delete = ON');
     return new Store(driver, device, new Turns());
   }
 

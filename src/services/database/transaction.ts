@@ -168,13 +168,6 @@ export class Transaction extends Reader {
     this.changed.add(`local:${key}`);
   }
 
-  async entriesById(ids: readonly string[]): Promise<Map<string, StoredEntry>> {
-    const found = await this.entries('id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(ids),
-    ]);
-    return new Map(found.map((entry) => [entry.id, entry]));
-  }
-
   /** Writes entries that are already validated and stamped. */
   async put(entries: readonly StoredEntry[], onProgress?: OnProgress): Promise<void> {
     await writeRows(this.driver, entries, onProgress);
