@@ -1,4 +1,5 @@
 import type { Origin, Saved } from '../domain/records';
+import type { Reader } from './database/reader';
 import type { Transaction } from './database/transaction';
 import { chosenCharacterId } from './roster';
 import { readTags } from './tags';
@@ -30,4 +31,14 @@ export async function saveTech(
     }),
     tags: await readTags(tx, 'techs', gameId, tags),
   });
+}
+
+/** A game's tech by name. A tag is found with or without the `#` that it is shown with. */
+export function findTechs(
+  db: Reader,
+  gameId: string,
+  { search, characterId, limit }: { search: string; characterId?: string; limit?: number },
+): Promise<Tech[]> {
+  const matching = search.replace(/(^|\s)[#＃]/g, ' ');
+  return db.list('techs', { where: { gameId, characterId }, matching, limit });
 }

@@ -10,6 +10,7 @@ import { go } from '../navigate';
 import { CharacterField } from '../shared/CharacterField';
 import { FormSheet } from '../shared/FormSheet';
 import { TagsField } from '../shared/TagsField';
+import { InputsField } from './InputsField';
 
 interface Props {
   gameId: string;
@@ -60,7 +61,7 @@ export function TechSheet({
   return (
     <FormSheet title={t(tech ? 'tech.edit' : 'tech.add')} form={form} onClose={onClose}>
       <TextField autoFocus={!tech} label={t('common.name')} {...form.field('name')} />
-      <TextField mono label={t('tech.inputs')} {...form.field('inputs')} />
+      {game && <InputsField game={game} {...form.field('inputs')} />}
       <TextField multiline label={t('tech.description')} {...form.field('description')} />
       <CharacterField
         gameId={gameId}

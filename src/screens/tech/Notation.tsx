@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Inline } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { readNotation } from '../../domain/notation/readNotation';
+import type { NotationStyle } from '../../domain/records/games';
+import { space } from '../../styles/theme';
+import { SignView } from './SignView';
+
+interface Props {
+  inputs: string;
+  notation: NotationStyle;
+  size?: number;
+}
+
+/** Inputs drawn as arrows and buttons. A screen reader gets them as typed. */
+export const Notation = memo(function Notation({
+  inputs,
+  notation,
+  size = 26,
+}: Props): ReactElement | null {
+  if (inputs.trim() === '') return null;
+  return (
+    <Inline wrap accessible role="img" aria-label={inputs} gap={size / 5} style={styles.lines}>
+      {readNotation(inputs, notation).map(({ text, signs }, at) =>
+        signs.length > 0 ? (
+          <Inline key={at} wrap gap={2} style={styles.move}>
+            {signs.map((sign, place) => (
+              <SignView key={place} sign={sign} size={size} />
+            ))}
+          </Inline>
+        ) : (
+          <Text key={at} variant={size > 26 ? 'mono' : 'monoSmall'} tone="muted">
+            {text.trim()}
+          </Text>
+        ),
+      )}
+    </Inline>
+  );
+});
+
+const styles = StyleSheet.create({ lines: { rowGap: space.sm }, move: { maxWidth: '100%' } });
