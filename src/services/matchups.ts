@@ -1,6 +1,7 @@
 import type { Origin, Saved } from '../domain/records';
 import { InvalidFields } from '../domain/refusal';
 import { characterNamed } from './characters';
+import type { Reader } from './database/reader';
 import type { Transaction } from './database/transaction';
 import { chosenCharacterId } from './roster';
 import { readTags } from './tags';
@@ -34,4 +35,28 @@ export async function saveMatchupNote(
     body: input.body,
     tags: await readTags(tx, 'matchupNotes', gameId, input.tags),
   });
+}
+
+export interface NoteFilter {
+  tag?: string;
+  /** Notes for any character apply to this one too. */
+  myCharacterId?: string;
+}
+
+/** A matchup's notes, newest first. The one named `firstId` leads, however old it is. */
+export async function listMatchupNotes(
+  db: Reader,
+  opponentCharacterId: string,
+  { tag, myCharacterId, firstId, limit }: NoteFilter & { firstId?: string; limit?: number } = {},
+): Promise<MatchupNote[]> {
+  const where = {
+    opponentCharacterId,
+    myCharacterId: myCharacterId ? [myCharacterId, null] : undefined,
+  };
+  const query = { where, has: { tags: tag }, descending: true, limit };
+  const [first, rest] = await Promise.all([
+    firstId ? db.list('matchupNotes', { ...query, where: { ...where, id: firstId } }) : [],
+    db.list('matchupNotes', query),
+  ]);
+  return [...first, ...rest.filter((note) => note.id !== firstId)];
 }

@@ -118,7 +118,7 @@ test('a download never replaces text being typed, and is kept too', async ({ pag
 test('pages are reordered, deleted, brought back and exported', async ({ page }) => {
   await page.setViewportSize(DESKTOP);
   await openPages(page, 'One', 'Two');
-  await page.getByRole('button', { name: /(Move|Reorder) One/ }).press('ArrowDown');
+  await button(page, 'Reorder One').press('ArrowDown');
   await stored(page).toEqual(['Two', 'One']);
   await expect(shown(page, '2 of 2')).toBeVisible();
 
