@@ -24,17 +24,26 @@ const SIGNS: readonly Sign[] = [
     words:
       /^(neutral |forward )?jump(ing)? [lmh](\w+ (punch|kick)|[pk])\b|\((air|airborne)\)|during (a )?(\w+ )?jump|in the air|while landing|ジャンプ|空中/i,
   },
-  { need: 'earlierHit', input: /[>→]| xx | x[2-9n]$/i, words: /follow-?up|派生/i },
+  {
+    need: 'earlierHit',
+    input: /[>→]| xx | x[2-9n]$|\.\.\.|^1\+2\+3\+4[~,]/i,
+    words: /follow-?up|派生/i,
+  },
   {
     need: 'situation',
-    input: /^(\(|(otg|f[ud]f[atlr]|ch|wall)[. ]|p[.:]|after|while (?!standing|rising|crouching))/i,
+    input:
+      /^(\(|(otg|f[ud]f[atlr]|ch|wall)[. ]|p[.:]|after|while (?!standing|rising|crouching))|[1-4],p\b/i,
     words:
-      /\((while|during|after|success)(?! (standing|rising|crouching))|^reflect |ガード中|起き上がり|成立時/i,
+      /\((while|during|after|success|counter|wall)(?! (standing|rising|crouching))|^reflect |ガード中|起き上がり|成立時/i,
   },
   {
     need: 'stance',
     input:
       /(^|[.,:])(?!(W[SR]|FC|SS|[QH]C[FB]|[UDFB]+)[\d.+ ,:])[A-Z][A-Za-z]\w{0,4}[.+ ] ?[udfbnqchUDFB/,+]{0,12}[1-4](?!\w)/,
+  },
+  {
+    need: 'stance',
+    input: /(^|\.)(?!(W[SR]|FC|SS|C[LR]|ST|EX|OD|FAR|PPP|KKK)[.(])[A-Z]{2}(\w{0,3}\.|[A-Z]\()/,
   },
   { need: 'stance', input: /^bt[.+ ]?[udfb/+]*[1-4]/i },
   {
@@ -73,7 +82,7 @@ export function needsOf(move: DescribedMove, notation: NotationStyle): Need {
 }
 
 const NO_ATTACK =
-  /\b(parry|dash|jump|taunt|feint|stance|health|stun)\b|^([MH])P\+?\2K$|^([中強])P\+\3K|当身|ダッシュ|挑発/i;
+  /\b(parry|dash|jump(?! [lmh])|taunt|feint|stance|health|stun)\b|^([MH])P\+?\2K$|^([中強])P\+\3K|当身|ダッシュ|挑発/i;
 const THROW = /\b(throw|grab|suplex)\b|投げ|LP\+?LK$|弱P\+弱K$|^(360|720)/i;
 
 /** Whether a move strikes, throws, or does neither, as a dash or a parry. */

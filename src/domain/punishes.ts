@@ -1,4 +1,4 @@
-import { isTekkenInput, kindOf, needsOf, type Need } from './moveNeeds';
+import { isTekkenInput, kindOf, needsOf } from './moveNeeds';
 import type { Fields } from './records';
 import type { NotationStyle } from './records/games';
 
@@ -66,16 +66,33 @@ function tierOf({ onHit, onHitText }: Move): number {
 const byReward = (a: Move, b: Move): number =>
   tierOf(b) - tierOf(a) || sureDamage(b) - sureDamage(a) || (b.startup ?? 0) - (a.startup ?? 0);
 
-function obstacleOf(move: Move, need: Need, crouching: boolean, tekken: boolean): SetApart | null {
-  if (/^(anti-)?air /i.test(move.hitLevel) && need === 'nothing') return 'situation';
+/** What is known of the moment after the block, and of the defender's table. */
+interface Setting {
+  notation: NotationStyle;
+  tekken: boolean;
+  crouching: boolean;
+  startups: Map<string, number | null>;
+  /** The table says which strings combo, so its silence about a long one counts against it. */
+  notesCombos: boolean;
+}
+
+function obstacleOf(move: Move, setting: Setting): SetApart | null {
+  const need = needsOf(move, setting.notation);
   if (need !== 'nothing' && need !== 'crouch' && need !== 'motion') return need;
+  if (/^(anti-)?air /i.test(move.hitLevel)) return 'situation';
   // Tekken's throws can be broken even while recovering.
-  if (tekken && kindOf(move) === 'throw') return 'throw';
-  if (combos(move) === false) return 'looseString';
+  if (setting.tekken && kindOf(move) === 'throw') return 'throw';
+
+  const presses = move.input.replace(/([1-4]\**),/g, '$1\n').split('\n');
+  // A string listed as faster than its own first hit gives the startup of a later one.
+  const opener = presses.length > 1 ? setting.startups.get(presses[0] ?? '') : null;
+  if ((opener ?? 0) > (move.startup ?? 0)) return 'earlierHit';
+  if (!(combos(move) ?? !(setting.notesCombos && presses.length > 2))) return 'looseString';
+
   if (need === 'motion') return need;
-  if (need === 'crouch') return crouching ? null : need;
+  if (need === 'crouch') return setting.crouching ? null : need;
   // An up direction cancels a crouch at no cost.
-  return crouching && !/^u/i.test(move.input) ? 'standing' : null;
+  return setting.crouching && !/^u/i.test(move.input) ? 'standing' : null;
 }
 
 /** Sorts a character's moves into the answers to a blocked move. Only frames count, never range. */
@@ -86,13 +103,15 @@ export function findPunishes<M extends Move>(
 ): Punishes<M> {
   const tekken = isTekkenInput(blocked.input, notation);
   const crouching = tekken && leavesCrouching(blocked);
+  const startups = new Map(mine.map(({ input, startup }) => [input, startup]));
+  const setting = { notation, tekken, crouching, startups, notesCombos: mine.some(combos) };
   const attacks = mine.filter((move) => kindOf(move) !== 'other');
   const judged = attacks
     .filter((move) => isFastEnough(move.startup, blocked.onBlock))
     .sort(byReward)
     .map((move) => ({
       move,
-      obstacle: obstacleOf(move, needsOf(move, notation), crouching, tekken),
+      obstacle: obstacleOf(move, setting),
     }));
   const movesWith = (wanted: SetApart | null): M[] =>
     judged.filter(({ obstacle }) => obstacle === wanted).map(({ move }) => move);

@@ -1,6 +1,7 @@
 /** Digits alone are notation only where no list, range or sum would read so. */
 function digitsAreNotation(written: string, after: string): boolean {
   if (written.includes('+')) return !/^ ?(=|(throw )?break)/i.test(after);
+  if (/,\d[:*]/.test(written)) return true;
   const digits = written.match(/\d+/g)?.map(Number) ?? [];
   const steps = digits.slice(1).map((digit, at) => digit - (digits[at] ?? 0));
   if (/[.:/]/.test(written) || steps.every((step) => step > 0)) return false;
