@@ -7,6 +7,7 @@ import { ThemeProvider } from './src/context/ThemeProvider';
 import { useStartup } from './src/context/useStartup';
 import { WorkspaceProvider } from './src/context/workspace';
 import { Shell } from './src/navigation/Shell';
+import { ExportBackupButton } from './src/screens/data/ExportBackupButton';
 import { CenteredPage } from './src/screens/shell/CenteredPage';
 import { FailureScreen } from './src/screens/shell/FailureScreen';
 import { Toasts } from './src/screens/shell/Toasts';
@@ -41,7 +42,9 @@ function Startup({ services, children }: Props): ReactElement | null {
         <WorkspaceProvider workspace={startup.workspace}>
           <ErrorBoundary
             fallbackRender={({ error }) => (
-              <FailureScreen title={t('startup.crashTitle')} error={error} />
+              <FailureScreen title={t('startup.crashTitle')} error={error}>
+                <ExportBackupButton />
+              </FailureScreen>
             )}
           >
             <Shell />

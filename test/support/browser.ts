@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import { serve } from '../../scripts/serve';
 
@@ -92,3 +93,17 @@ export const dialog = (page) => page.getByRole('dialog');
 /** Text on the screen in front. Screens under it stay in the page, hidden. */
 export const shown = (scope, text) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Presses a button that opens the file picker, and picks files by path or content. */
+export async function pick(page, name, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (await chooser).setFiles(files);
+}
+
+/** Presses a button that downloads a file, and returns the file's text. */
+export async function download(page, name) {
+  const started = page.waitForEvent('download');
+  await button(page, name).click();
+  return readFile(await (await started).path(), 'utf8');
+}

@@ -1,1 +1,2 @@
 export { DeletedScreen } from './DeletedScreen';
+export { ExportBackupButton } from './ExportBackupButton';
