@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { usePreferences } from '../context/preferences';
+import { useAfterLaunch } from '../context/useAfterLaunch';
+import { useStore } from '../context/workspace';
 import { AccountHost } from '../screens/account/AccountHost';
+import { DesktopHost } from '../screens/desktop/DesktopHost';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ProHost } from '../screens/pro/ProHost';
 import { PlayerHost } from '../screens/study/PlayerHost';
+import { eraseExpired } from '../services/recentlyDeleted';
 import { Navigator } from './Navigator';
 
 /** Everything on screen once the workspace is open. */
 export function Shell(): ReactElement {
   const onboarded = usePreferences((preferences) => preferences.onboarded);
+  const store = useStore();
+  useAfterLaunch(() => store.write(eraseExpired));
   return (
     <AccountHost>
       <ProHost>
@@ -16,6 +22,7 @@ export function Shell(): ReactElement {
           <>
             <Navigator />
             <PlayerHost />
+            <DesktopHost />
           </>
         ) : (
           <OnboardingScreen />

@@ -1,2 +1,3 @@
+export { ShortcutsSheet } from '../desktop/ShortcutsSheet';
 export { GamesScreen } from '../games/GamesScreen';
 export { SettingsScreen } from './SettingsScreen';
