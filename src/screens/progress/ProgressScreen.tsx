@@ -1,7 +1,124 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CardList } from '../../components/CardList';
+import { ChipChoice } from '../../components/Chip';
+import { Column } from '../../components/Layout';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLive } from '../../context/live';
+import { showToast } from '../../context/toasts';
+import { usePaged } from '../../context/usePaged';
+import type { RankEntry } from '../../domain/ranks';
+import type { Ladder } from '../../services/currentRank';
+import type { Game } from '../../services/games';
+import { listSteps, standingsOf, type Standings } from '../../services/progress';
+import { size, space } from '../../styles/theme';
 import { Screen } from '../shared/Screen';
 import { WithGame } from '../shared/WithGame';
+import { ChartCard } from './ChartCard';
+import { RankLogCard } from './RankLogCard';
+import { RankSheet } from './RankSheet';
+import { RankStats } from './RankStats';
+import { StepSummary } from './StepSummary';
+
+/** From this width the form sits beside the chart. */
+const ROOMY = 1100;
+
+function RankLog({ game, standings }: { game: Game; standings: Standings }): ReactElement {
+  const { t } = useTranslation();
+  const roomy = useWindowDimensions().width >= ROOMY;
+  const [filter, setFilter] = useState<Ladder['character']>();
+  const [editingId, setEditingId] = useState<string>();
+  const { latest, lastLogged } = standings;
+  const filtered = latest.find(({ character }) => character === filter);
+  const ladder = { gameId: game.id, character: filtered?.character };
+  const history = usePaged(['rankHistory', ladder], ['rankEntries'], async (db, limit) =>
+    (await listSteps(db, ladder, { limit })).reverse(),
+  );
+  const editing = history.items?.find(({ id }) => id === editingId);
+  const model = filtered ?? lastLogged;
+
+  const onSaved = (entry: RankEntry): void => {
+    if (entry.character !== filter) setFilter(undefined);
+    showToast(t('progress.logged'));
+  };
+  const header = (
+    <>
+      {latest.length > 1 && (
+        <ChipChoice
+          options={[
+            { value: undefined, label: t('progress.allCharacters') },
+            ...latest.map(({ character }) => ({
+              value: character,
+              label: character ?? t('progress.noCharacter'),
+            })),
+          ]}
+          value={ladder.character}
+          onChange={setFilter}
+        />
+      )}
+      <Column style={roomy && styles.sideBySide}>
+        <Column grow={roomy}>
+          <RankStats ladder={ladder} />
+          <ChartCard ladder={ladder} hasEntries={!!lastLogged} />
+        </Column>
+        <View style={roomy && styles.form}>
+          <RankLogCard
+            gameId={game.id}
+            standings={standings}
+            character={(model ? model.character : game.mainCharacter) ?? ''}
+            roomy={roomy}
+            onSaved={onSaved}
+          />
+        </View>
+      </Column>
+      {lastLogged && <SectionHeader title={t('progress.history')} />}
+    </>
+  );
+
+  return (
+    <>
+      <CardList
+        fullWidth
+        header={header}
+        items={history.items}
+        initialNumToRender={5}
+        onEndReached={history.more}
+        renderRow={(step) => (
+          <Touchable style={styles.row} onPress={() => setEditingId(step.id)}>
+            <StepSummary step={step} />
+            {!!step.note && <Text variant="small">{step.note}</Text>}
+          </Touchable>
+        )}
+      />
+      {editing && <RankSheet entry={editing} onClose={() => setEditingId(undefined)} />}
+    </>
+  );
+}
+
+function GameProgress({ game }: { game: Game }): ReactElement {
+  const { t } = useTranslation();
+  const standings = useLive(['standings', game.id], ['rankEntries'], (db) =>
+    standingsOf(db, game.id),
+  );
+  return (
+    <Screen title={t('sections.Progress')}>
+      {standings && <RankLog game={game} standings={standings} />}
+    </Screen>
+  );
+}
 
 export function ProgressScreen(): ReactElement {
-  return <WithGame title="Progress">{() => <Screen title="Progress" />}</WithGame>;
+  const { t } = useTranslation();
+  return (
+    <WithGame title={t('sections.Progress')}>{(game) => <GameProgress game={game} />}</WithGame>
+  );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', gap: space.md },
+  form: { width: size.listPane },
+  row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10, outlineOffset: -2 },
+});
