@@ -6,7 +6,7 @@ import type { RouteName } from '../screens/routes';
 /** Home comes with the app. On the web every other area is a download of its own. */
 export const SCREENS: Record<RouteName, ComponentType> = {
   Home: HomeScreen,
-  Brief: lazyPart(async () => (await import('../screens/brief')).BriefScreen),
+  Brief: lazyPart(async () => (await import('../screens/players')).BriefScreen),
   Search: lazyPart(async () => (await import('../screens/search')).SearchScreen),
   Matchups: lazyPart(async () => (await import('../screens/matchups')).MatchupsScreen),
   Notebooks: lazyPart(async () => (await import('../screens/notebooks')).NotebooksScreen),

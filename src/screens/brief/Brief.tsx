@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ChipChoice, type Option } from '../../components/Chip';
+import { lazyPart } from '../../components/lazyPart';
+import { Page } from '../../components/Page';
+import { Sheet } from '../../components/Sheet';
+import { useCharacters, useMainCharacter } from '../../context/games';
+import type { Character } from '../../services/characters';
+import type { Game } from '../../services/games';
+import type { Profile } from '../../services/players';
+import { go } from '../navigate';
+import { Scoreboard, type Fighter } from '../players/Scoreboard';
+import { SetSheet } from '../players/SetSheet';
+import { useMains } from '../players/usePlayers';
+import { FocusCard } from '../focus/FocusCard';
+import { Screen } from '../shared/Screen';
+import { Habits, MatchupNotes, ReplayLessons } from './BriefNotes';
+import { MatchupQuiz } from './MatchupQuiz';
+
+const StarredPunishes = lazyPart(async () => (await import('../moves')).StarredPunishes);
+
+type Side = 'mine' | 'theirs';
+
+const optionOf = ({ id, name }: Character): Option<string> => ({ value: id, label: name });
+
+interface Props {
+  game: Game;
+  player?: Profile;
+  /** What the opponent plays. A player's first main stands in for it. */
+  characterId?: string;
+}
+
+/** Everything known about one opponent, for the minute before a set. Empty parts are left out. */
+export function Brief({ game, player, characterId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const roster = useCharacters(game.id);
+  const mains = useMains(game.id, player);
+  const myMain = useMainCharacter(game);
+  const [picked, setPicked] = useState<Partial<Record<Side, string>>>({ theirs: characterId });
+  const [picking, setPicking] = useState<Side | null>(null);
+  const [logging, setLogging] = useState(false);
+  if (!roster) return <Screen title={t('brief.title')} />;
+
+  const sides = {
+    mine: roster.find(({ id }) => id === picked.mine) ?? myMain,
+    theirs: roster.find(({ id }) => id === picked.theirs) ?? mains[0],
+  };
+  const pick = (side: Side, id: string): void => {
+    setPicked({ ...picked, [side]: id });
+    setPicking(null);
+  };
+  const fighter = (side: Side): Fighter => ({
+    character: sides[side]?.name,
+    onPick: roster.length > 0 ? () => setPicking(side) : undefined,
+  });
+  const match = { gameId: game.id, player, theirId: sides.theirs?.id, myId: sides.mine?.id };
+  const { theirId, myId } = match;
+
+  return (
+    <Screen
+      title={t('brief.title')}
+      actions={[{ icon: 'search', label: t('sections.Search'), onPress: () => go('Search') }]}
+    >
+      <Page>
+        <Scoreboard player={player} mine={fighter('mine')} theirs={fighter('theirs')} />
+        {mains.length > 1 && (
+          <ChipChoice
+            options={mains.map(optionOf)}
+            value={theirId ?? ''}
+            onChange={(id) => pick('theirs', id)}
+          />
+        )}
+        <Habits match={match} />
+        {theirId && (
+          <StarredPunishes hideWhenEmpty game={game} opponentId={theirId} myCharacterId={myId} />
+        )}
+        {theirId && <MatchupQuiz gameId={game.id} opponentId={theirId} />}
+        {theirId && <MatchupNotes match={match} />}
+        <ReplayLessons match={match} />
+        <FocusCard brief game={game} />
+        <Button label={t('brief.logThisSet')} onPress={() => setLogging(true)} />
+      </Page>
+      {picking && (
+        <Sheet
+          title={t(picking === 'mine' ? 'common.myCharacter' : 'brief.theirCharacter')}
+          onClose={() => setPicking(null)}
+        >
+          <ChipChoice
+            wrap
+            options={roster.map(optionOf)}
+            value={sides[picking]?.id ?? ''}
+            onChange={(id) => pick(picking, id)}
+          />
+        </Sheet>
+      )}
+      {logging && (
+        <SetSheet
+          gameId={game.id}
+          profileId={player?.id}
+          character={sides.theirs?.name}
+          onClose={() => setLogging(false)}
+        />
+      )}
+    </Screen>
+  );
+}
