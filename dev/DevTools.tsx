@@ -8,6 +8,7 @@ import { useWrite } from '../src/context/actions';
 import { useStore } from '../src/context/workspace';
 import { radius, space } from '../src/styles/theme';
 import { makeStyles } from '../src/styles/useTheme';
+import { BillingControls } from './billing/BillingControls';
 import { addSample } from './sample';
 
 function DevMenu({ onClose }: { onClose: () => void }): ReactElement {
@@ -20,6 +21,7 @@ function DevMenu({ onClose }: { onClose: () => void }): ReactElement {
         label="Load the sample workspace"
         onPress={() => write(addSample, { onDone: onClose })}
       />
+      <BillingControls />
     </Sheet>
   );
 }
