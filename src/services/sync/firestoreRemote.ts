@@ -1,0 +1,94 @@
+import {
+  collection,
+  doc,
+  documentId,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  startAfter,
+  Timestamp,
+  writeBatch,
+  type Firestore,
+  type FirestoreError,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore/lite';
+import type { RecordType } from '../../domain/records';
+import { Refusal } from '../../domain/refusal';
+import { recordOf, type Entry } from '../database/rows';
+import type { CloudDocument, Remote, ServerTime } from './remote';
+
+const TIMEOUT_MS = 15_000;
+const REFUSALS = ['permission-denied', 'invalid-argument'];
+
+const textOf = ({ seconds, nanoseconds }: Timestamp): ServerTime => `${seconds}:${nanoseconds}`;
+
+function timestampOf(time: ServerTime): Timestamp {
+  const [seconds = 0, nanoseconds = 0] = time.split(':').map(Number);
+  return new Timestamp(seconds, nanoseconds);
+}
+
+/** The SDK would wait for ever. A write that is given up on may still land, which the rules make safe. */
+function answerTo<T>(request: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const fail = (cause?: unknown): void =>
+      reject(Object.assign(new Refusal('sync.unreachable'), { cause }));
+    const timer = setTimeout(fail, TIMEOUT_MS);
+    request.then(resolve, fail).finally(() => clearTimeout(timer));
+  });
+}
+
+function documentOf(type: RecordType, snapshot: QueryDocumentSnapshot): CloudDocument {
+  const { id, createdAt, updatedAt, deleted, deletedWithParent, syncedAt, ...rest } =
+    snapshot.data();
+  const fields = Object.keys(rest).length > 0 ? rest : null;
+  return {
+    position: { syncedAt: textOf(syncedAt as Timestamp), id: snapshot.id },
+    entry: { type, id, createdAt, updatedAt, deleted, deletedWithParent, fields },
+  };
+}
+
+export function firestoreRemote(firestore: Firestore, uid: string): Remote {
+  const user = doc(firestore, 'users', uid);
+  const head = doc(user, 'sync', 'head');
+
+  async function write(entries: readonly Entry[]): Promise<boolean> {
+    try {
+      const batch = writeBatch(firestore);
+      for (const entry of entries) {
+        const data = { ...recordOf(entry), syncedAt: serverTimestamp() };
+        // A merge keeps a newer app's fields. An erased record replaces its document instead.
+        batch.set(doc(user, entry.type, entry.id), data, { merge: entry.fields !== null });
+      }
+      const moved = ['at', ...entries.map(({ type }) => type)];
+      batch.set(head, Object.fromEntries(moved.map((name) => [name, serverTimestamp()])), {
+        merge: true,
+      });
+      await batch.commit();
+      return true;
+    } catch (error) {
+      if (REFUSALS.includes((error as FirestoreError).code)) return false;
+      throw error;
+    }
+  }
+
+  return {
+    async readHead() {
+      const times = Object.entries<Timestamp>((await answerTo(getDoc(head))).data() ?? {});
+      return Object.fromEntries(times.map(([name, time]) => [name, textOf(time)]));
+    },
+    async readPage(type, after, size) {
+      const page = query(
+        collection(user, type),
+        orderBy('syncedAt'),
+        orderBy(documentId()),
+        ...(after ? [startAfter(timestampOf(after.syncedAt), after.id)] : []),
+        limit(size),
+      );
+      return (await answerTo(getDocs(page))).docs.map((snapshot) => documentOf(type, snapshot));
+    },
+    commit: (entries) => answerTo(write(entries)),
+  };
+}
