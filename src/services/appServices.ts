@@ -1,4 +1,6 @@
 import type { SqlDriver } from '../platform/sqlDriver';
+import type { AccountServices } from './account/cloud';
+import type { ProServices } from './billing/proServices';
 import type { MediaStore } from './mediaStore';
 
 /** What an entry point hands to the app. */
@@ -10,4 +12,7 @@ export interface AppServices {
   serviceWorkerUrl?: string;
   /** Where the Cloud Functions answer. A build without Firebase settings has none. */
   functionsUrl?: string;
+  /** Sign-in and the cloud. Without them the app is local only. */
+  account?: AccountServices;
+  pro: ProServices;
 }

@@ -1,0 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
+
+/** react-query follows the browser's own events, but assumes that it starts online. */
+export function watchPresence(): void {
+  onlineManager.setOnline(navigator.onLine);
+}
