@@ -82,7 +82,7 @@ export function needsOf(move: DescribedMove, notation: NotationStyle): Need {
 }
 
 const NO_ATTACK =
-  /\b(parry|dash|jump(?! [lmh])|taunt|feint|stance|health|stun)\b|^([MH])P\+?\2K$|^([中強])P\+\3K|当身|ダッシュ|挑発/i;
+  /\b(parry|taunt|feint)\b|(dash|jump|stance)( (forward|back(ward)?)s?)?$|^(health|stun)$|^(MP\+?MK|HP\+?HK)$|^(中P\+中K|強P\+強K)|当身|(ダッシュ|ジャンプ)$|挑発/i;
 const THROW = /\b(throw|grab|suplex)\b|投げ|LP\+?LK$|弱P\+弱K$|^(360|720)/i;
 
 /** Whether a move strikes, throws, or does neither, as a dash or a parry. */

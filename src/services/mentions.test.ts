@@ -1,0 +1,35 @@
+import { storeWithFrames } from '../../test/support/matchup';
+import { findMentions } from './mentions';
+
+const marked = (mentions) =>
+  mentions.map(({ type, place, excerpt }) => [type, place, excerpt.find(({ span }) => span).text]);
+
+it('lists the notes, timestamps and tech that mention a move, and no namesake’s', async () => {
+  const { store, add, addReplay, Paul, Kazuya, Jin } = await storeWithFrames();
+  const replay = await addReplay({ opponentCharacterId: Paul.id });
+  await add('matchupNotes', { opponentCharacterId: Paul.id, body: 'Launch u/f+4' });
+  await add('matchupNotes', { opponentCharacterId: Paul.id, body: 'My uf+4 loses' });
+  await add('matchupNotes', { opponentCharacterId: Jin.id, body: 'Not like Paul’s UF4' });
+  await add('replayNotes', { replayId: replay.id, timeSec: 83, body: 'Blocked uf+4' });
+  await add('techs', { characterId: Paul.id, name: 'Combo', inputs: 'uf+4 > qcf+2' });
+
+  expect(marked(await findMentions(store, [Paul.moves['uf+4']]))).toEqual([
+    ['techs', 'Paul', 'uf+4'],
+    ['replayNotes', 'Grand finals', 'uf+4'],
+    ['matchupNotes', 'Jin', 'UF4'],
+    ['matchupNotes', 'Paul', 'u/f+4'],
+  ]);
+  expect(await findMentions(store, [Kazuya.moves['uf+4']])).toMatchObject([
+    { record: { body: 'My uf+4 loses' } },
+  ]);
+  expect(await findMentions(store, await store.list('moveRows'))).toHaveLength(5);
+});
+
+it('counts bare digits only in backticks', async () => {
+  const { store, add, Paul } = await storeWithFrames();
+  await add('matchupNotes', { opponentCharacterId: Paul.id, body: 'lost 1,2 rounds' });
+  await add('matchupNotes', { opponentCharacterId: Paul.id, body: 'duck `1,2`' });
+  expect(await findMentions(store, [Paul.moves['1,2']])).toMatchObject([
+    { record: { body: 'duck `1,2`' } },
+  ]);
+});
