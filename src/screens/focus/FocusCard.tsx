@@ -13,7 +13,7 @@ import type { Game } from '../../services/games';
 import { radius, space } from '../../styles/theme';
 import { go } from '../navigate';
 import { DoneCircle } from './DoneCircle';
-import { FOCUS_ICONS, focusLabel, useFocusItems, useToggleDone } from './useFocus';
+import { FOCUS_ICONS, focusLabel, useActiveFocus, useToggleDone } from './useFocus';
 
 const ON_HOME = 3;
 const openList = (): void => go('Focus');
@@ -27,7 +27,7 @@ interface Props {
 /** The top of the Focus List, under its heading. */
 export function FocusCard({ game, brief }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const items = useFocusItems({ where: { gameId: game.id, done: false } });
+  const items = useActiveFocus(game.id);
   const toggle = useToggleDone();
   if (!items || (brief && items.length === 0)) return null;
 

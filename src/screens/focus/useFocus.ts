@@ -3,7 +3,8 @@ import type { IconName } from '../../components/Icon';
 import { useWrite } from '../../context/actions';
 import { useLive } from '../../context/live';
 import { showToast } from '../../context/toasts';
-import type { Query } from '../../services/database/query';
+import { usePaged, type Paged } from '../../context/usePaged';
+import { fold } from '../../domain/text';
 import {
   finishFocusItem,
   listFocus,
@@ -18,20 +19,26 @@ export const FOCUS_ICONS: Record<FocusItem['refType'], IconName> = {
   matchup: 'people-outline',
 };
 
-export function useFocusItems(query: Query<'focusItems'>): NamedFocusItem[] | undefined {
-  return useLive(
-    ['focus', query],
-    ['focusItems', 'techs', 'characters'],
-    (db) => listFocus(db, query),
-    { keepPrevious: true },
+const TOPICS = ['focusItems', 'techs', 'characters'] as const;
+
+export function useActiveFocus(gameId: string): NamedFocusItem[] | undefined {
+  return useLive(['activeFocus', gameId], TOPICS, (db) =>
+    listFocus(db, { where: { gameId, done: false } }),
   );
 }
 
-/** An item in one line. */
+/** Done items, the latest first. */
+export function useDoneFocus(gameId: string): Paged<NamedFocusItem> {
+  return usePaged(['doneFocus', gameId], TOPICS, (db, limit) =>
+    listFocus(db, { where: { gameId, done: true }, descending: true, limit }),
+  );
+}
+
+/** An item in one line. A goal that already starts with its link's name does not repeat it. */
 export function focusLabel({ refType, refName: name, text }: FocusItem): string {
-  if (name && text && name !== text) return t('focus.namedGoal', { name, text });
-  if (name) return refType === 'matchup' ? t('focus.versus', { name }) : name;
-  return text ?? t(`focus.kinds.${refType}`);
+  if (text) return fold(text).startsWith(fold(name)) ? text : t('focus.namedGoal', { name, text });
+  if (!name) return t(`focus.kinds.${refType}`);
+  return refType === 'matchup' ? t('focus.versus', { name }) : name;
 }
 
 /** Marks an active item done, with Undo, or reopens a done one. */
