@@ -1,5 +1,7 @@
 import { dateOf, dayOf } from './days';
 import type { Fields } from './records';
+import { InvalidFields } from './refusal';
+import { readWholeNumber } from './text';
 
 export const USUAL_TARGET_REPS = 20;
 
@@ -32,4 +34,24 @@ export function totalOn(date: string, logs: readonly (Reps & { date: string })[]
     total.successes += log.successes;
   }
   return total;
+}
+
+/** Adds reps to a log, or takes them off. Successes stay within the attempts. */
+export function addReps(log: Reps, more: Reps, sign: 1 | -1): Reps {
+  const reps = Math.max(0, log.reps + sign * more.reps);
+  if (log.successes === null) return { reps, successes: null };
+  const successes = log.successes + sign * (more.successes ?? 0);
+  return { reps, successes: Math.min(reps, Math.max(0, successes)) };
+}
+
+/** Reads typed reps: at least one, and no more successes than that. The store checks the rest. */
+export function readReps(typed: Record<keyof Reps, string>): Reps {
+  const reps = readWholeNumber(typed.reps) ?? 0;
+  const successes = readWholeNumber(typed.successes);
+  if (reps < 1)
+    throw new InvalidFields({ reps: { key: 'invalid.tooSmall', values: { limit: 1 } } });
+  if (successes !== null && successes > reps) {
+    throw new InvalidFields({ successes: { key: 'invalid.tooLarge', values: { limit: reps } } });
+  }
+  return { reps, successes };
 }

@@ -35,18 +35,24 @@ export const oncePerDrill = <Step extends { drillId: string }>(steps: readonly S
 const startOf = (run: PlanRun, index: number): number =>
   totalMinutes(run.steps.slice(0, Math.max(0, index))) * MINUTE_MS;
 
+const lengthOf = (run: PlanRun): number => startOf(run, run.steps.length);
+
 const elapsed = (run: PlanRun, now: number): number =>
-  run.elapsedMs + (run.paused ? 0 : Math.max(0, now - run.at));
+  Math.min(lengthOf(run), run.elapsedMs + (run.paused ? 0 : Math.max(0, now - run.at)));
 
 export function startRun(steps: RunStep[], now: number): PlanRun {
   return { steps, elapsedMs: 0, at: now, paused: false, reps: {} };
 }
 
-export function placeIn(run: PlanRun, now: number): RunPlace {
-  let left = -elapsed(run, now);
+export const secondsInto = (run: PlanRun, now: number): number =>
+  Math.floor(elapsed(run, now) / 1000);
+
+/** The step that a run is on, so many seconds into it. */
+export function placeIn(run: PlanRun, seconds: number): RunPlace {
+  let secondsLeft = -seconds;
   for (const [index, step] of run.steps.entries()) {
-    left += step.minutes * MINUTE_MS;
-    if (left > 0) return { index, secondsLeft: Math.ceil(left / 1000) };
+    secondsLeft += step.minutes * 60;
+    if (secondsLeft > 0) return { index, secondsLeft };
   }
   return { index: run.steps.length, secondsLeft: 0 };
 }
@@ -66,5 +72,5 @@ export function withReps(run: PlanRun, drillId: string, more: number): PlanRun {
 
 /** The moment that a finished run ended, however much later the player comes back to it. */
 export function endOf(run: PlanRun): number {
-  return run.at + startOf(run, run.steps.length) - run.elapsedMs;
+  return run.at + lengthOf(run) - run.elapsedMs;
 }

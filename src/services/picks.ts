@@ -1,5 +1,4 @@
 import { wordsOf, type Saved } from '../domain/records';
-import { InvalidFields } from '../domain/refusal';
 import { fold } from '../domain/text';
 import type { Reader } from './database/reader';
 
@@ -28,12 +27,4 @@ export async function findPicked(
   if (!fold(name)) return null;
   const near = await db.list(type, { where: { gameId }, matching: name });
   return near.find((record) => fold(pickOf(type, record).name) === fold(name))?.id ?? null;
-}
-
-/** Reports a refusal of a new record's name under the form field that it was typed in. */
-export function blame(nameField: string, formField: string): (error: unknown) => never {
-  return (error) => {
-    const problem = error instanceof InvalidFields && error.fields[nameField];
-    throw problem ? new InvalidFields({ [formField]: problem }) : error;
-  };
 }

@@ -1,10 +1,13 @@
 import { dateOf } from '../domain/days';
-import { startRun } from '../domain/planRun';
+import { USUAL_TARGET_REPS } from '../domain/drills';
+import { startRun, type PlanRun } from '../domain/planRun';
 import type { Saved } from '../domain/records';
 import { Refusal } from '../domain/refusal';
+import { reportUnder } from '../domain/reportUnder';
 import type { Reader } from './database/reader';
 import { recordOf } from './database/rows';
 import type { Transaction } from './database/transaction';
+import { findPicked, type Picked } from './picks';
 
 export type Plan = Saved<'plans'>;
 export type Step = Saved<'planSteps'> & { drill: Saved<'drills'> };
@@ -17,6 +20,21 @@ export async function listSteps(db: Reader, planId: string): Promise<Step[]> {
     const drill = drills.find(({ id }) => id === step.drillId);
     return drill ? [{ ...step, drill }] : [];
   });
+}
+
+/** Adds a last step or, given an id, edits that one. A drill that is only named is created. */
+export async function saveStep(
+  tx: Transaction,
+  { id: planId, gameId }: Plan,
+  id: string | undefined,
+  { drill, minutes }: { drill: Picked; minutes: number },
+): Promise<void> {
+  const fresh = { gameId, name: drill.name, targetReps: USUAL_TARGET_REPS };
+  const drillId =
+    (await findPicked(tx, 'drills', gameId, drill)) ??
+    (await tx.create('drills', fresh).catch(reportUnder({ name: 'drill' }))).id;
+  const order = id ? undefined : await tx.nextPosition('planSteps', { planId });
+  await tx.save('planSteps', id, { gameId, planId, drillId, minutes, order });
 }
 
 /** The plans with steps that fall on a day: on its weekday, or with no weekdays chosen. */
@@ -53,4 +71,13 @@ export async function startPlan(tx: Transaction, planId: string, now: number): P
     minutes,
   }));
   await tx.setLocal(runKey(planId), startRun(timed, now));
+}
+
+export async function changeRun(
+  tx: Transaction,
+  planId: string,
+  change: (run: PlanRun) => PlanRun,
+): Promise<void> {
+  const run = await tx.local<PlanRun>(runKey(planId));
+  if (run) await tx.setLocal(runKey(planId), change(run));
 }

@@ -6,7 +6,7 @@ import { useForm } from '../../../context/useForm';
 import { USUAL_TARGET_REPS } from '../../../domain/drills';
 import type { Saved } from '../../../domain/records';
 import { readWholeNumber } from '../../../domain/text';
-import { go, goBack } from '../../navigate';
+import { go } from '../../navigate';
 import { FormSheet } from '../../shared/FormSheet';
 import { newDraftName, type PrefilledProps } from '../../shared/prefilled';
 
@@ -14,7 +14,7 @@ interface Props extends PrefilledProps<'name' | 'description'> {
   drill?: Saved<'drills'>;
 }
 
-/** Adds a drill or, from its own screen, edits it. */
+/** Adds a drill or, given one, edits it. */
 export function DrillSheet(props: Props): ReactElement {
   const { gameId, drill, prefill, origin, onClose } = props;
   const { t } = useTranslation();
@@ -34,13 +34,7 @@ export function DrillSheet(props: Props): ReactElement {
     },
   });
   return (
-    <FormSheet
-      title={t(drill ? 'drills.edit' : 'drills.add')}
-      form={form}
-      deletes={['drills', drill?.id]}
-      onDeleted={goBack}
-      onClose={onClose}
-    >
+    <FormSheet title={t(drill ? 'drills.edit' : 'drills.add')} form={form} onClose={onClose}>
       <TextField autoFocus={!drill} label={t('common.name')} {...form.field('name')} />
       <TextField multiline label={t('drills.description')} {...form.field('description')} />
       <TextField
