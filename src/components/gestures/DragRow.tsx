@@ -8,7 +8,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { DOUBLE_TAP_MS } from '../../config/timing';
 import { radius, space } from '../../styles/theme';
 import { makeStyles } from '../../styles/useTheme';
 import { MoveHandle } from './MoveHandle';
@@ -38,13 +37,19 @@ export function DragRow({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
-  const droppedAt = useSharedValue(0);
+  const dragged = useSharedValue(false);
+  const wasDragged = (): boolean => {
+    const was = dragged.get();
+    dragged.set(false);
+    return was;
+  };
 
   const pan = Gesture.Pan()
     .activeOffsetY([-4, 4])
+    .onBegin(() => dragged.set(false))
+    .onStart(() => dragged.set(true))
     .onUpdate((event) => drag.set({ from: index, by: event.translationY }))
     .onEnd((event, completed) => {
-      droppedAt.set(Date.now());
       const to = placeOf({ from: index, by: event.translationY }, heights);
       scheduleOnRN(onMove, completed ? to : index);
     });
@@ -70,7 +75,7 @@ export function DragRow({
             last={heights.length - 1}
             label={label}
             onMove={onMove}
-            wasDragged={() => Date.now() - droppedAt.get() < DOUBLE_TAP_MS}
+            wasDragged={wasDragged}
           />
         </View>
       </GestureDetector>

@@ -87,3 +87,7 @@ export function TrainingScreen(): ReactElement {
     </WithGame>
   );
 }
+
+const useStyles = makeStyles((theme) => ({
+  open: { borderRadius: radius.md, boxShadow: `0 0 0 2px ${theme.primary}` },
+}));

@@ -28,6 +28,7 @@ export function Round({ cards, onFinish }: Props): ReactElement | null {
   const write = useWrite();
   const [marks, setMarks] = useState<CardReview[]>([]);
   const [shuffled, setShuffled] = useState<Record<string, number>>({});
+  const [takenBack, setTakenBack] = useState('');
   const verdicts = new Map(marks.map((mark) => [mark.cardId, mark.correct]));
   const waiting = cards
     .filter(({ id }) => !verdicts.has(id))
@@ -47,14 +48,18 @@ export function Round({ cards, onFinish }: Props): ReactElement | null {
 
   const mark = (correct: boolean): void =>
     write((tx) => markCard(tx, card, correct), {
-      once: card.id,
+      // Marking a card again after taking its mark back is no double tap.
+      once: card.id + takenBack,
       onDone: (review) => setMarks((made) => [...made, review]),
     });
   const last = marks.at(-1);
   const unmark = ({ id }: CardReview): void =>
     write((tx) => tx.remove('cardReviews', id), {
       once: 'unmark',
-      onDone: () => setMarks((made) => made.filter((review) => review.id !== id)),
+      onDone: () => {
+        setMarks((made) => made.filter((review) => review.id !== id));
+        setTakenBack(id);
+      },
     });
   const shuffle = (): void =>
     setShuffled(
