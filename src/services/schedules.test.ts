@@ -1,9 +1,11 @@
 import { openTestStore, storeWithGame } from '../../test/support/database';
 import { dateOf, dayOf } from '../domain/days';
 import { dueAfter } from '../domain/schedule';
-import { countDue, listDue } from './schedules';
+import { countDue, listDue, updateSchedules } from './schedules';
 
 const noon = (day) => dateOf(day).setHours(12);
+const dueOn = (store, gameId, day) =>
+  updateSchedules(store).then(() => countDue(store, gameId, day));
 
 async function withCard() {
   const { store, game, add } = await storeWithGame();
@@ -23,23 +25,22 @@ async function withCard() {
 
 it('follows each mark, and a mark taken back', async () => {
   const { store, gameId, card, mark } = await withCard();
-  expect(await countDue(store, gameId, '2027-01-05')).toBe(0);
+  expect(await dueOn(store, gameId, '2027-01-05')).toBe(0);
   await mark('2027-01-05', false);
+  expect(await dueOn(store, gameId, '2027-01-04')).toBe(0);
+  expect(await dueOn(store, 'another game', '2027-01-05')).toBe(0);
   expect(await listDue(store, gameId, '2027-01-05', 10)).toEqual([card.id]);
-  expect(await countDue(store, gameId, '2027-01-04')).toBe(0);
-  expect(await countDue(store, 'another game', '2027-01-05')).toBe(0);
   const review = await mark('2027-01-06', true);
-  expect(await countDue(store, gameId, '2027-01-06')).toBe(0);
+  expect(await dueOn(store, gameId, '2027-01-06')).toBe(0);
   await store.write((tx) => tx.remove('cardReviews', review.id));
-  expect(await countDue(store, gameId, '2027-01-06')).toBe(1);
+  expect(await dueOn(store, gameId, '2027-01-06')).toBe(1);
 });
 
 it('drops the cards of a deleted quiz or an erased device, and has restored ones again', async () => {
   const { store, gameId, quiz, mark } = await withCard();
-  const dueAfterWrite = (work) =>
-    store.write(work).then(() => countDue(store, gameId, '2027-01-05'));
+  const dueAfterWrite = (work) => store.write(work).then(() => dueOn(store, gameId, '2027-01-05'));
   await mark('2027-01-05', false);
-  expect(await countDue(store, gameId, '2027-01-05')).toBe(1);
+  expect(await dueOn(store, gameId, '2027-01-05')).toBe(1);
   expect(await dueAfterWrite((tx) => tx.remove('quizzes', quiz.id))).toBe(0);
   expect(await dueAfterWrite((tx) => tx.restore('quizzes', quiz.id))).toBe(1);
   expect(await dueAfterWrite((tx) => tx.sql('DELETE FROM records'))).toBe(0);
@@ -53,13 +54,13 @@ it('counts the reviews of two devices, also when the earlier one arrives last', 
   const earlier = await mark('2027-01-05', true, desktop);
   const later = await mark('2027-01-08', true, phone);
   const alone = dayOf(dueAfter([later]));
-  expect(await countDue(phone, gameId, alone)).toBe(1);
+  expect(await dueOn(phone, gameId, alone)).toBe(1);
 
   await copy(desktop, phone);
   await copy(phone, desktop);
   for (const device of [phone, desktop]) {
-    expect(await countDue(device, gameId, alone)).toBe(0);
-    expect(await countDue(device, gameId, dayOf(dueAfter([earlier, later])))).toBe(1);
+    expect(await dueOn(device, gameId, alone)).toBe(0);
+    expect(await dueOn(device, gameId, dayOf(dueAfter([earlier, later])))).toBe(1);
   }
 });
 
@@ -74,9 +75,9 @@ it('replays thousands of cards once, and then reads no record at all', async () 
       cards.map(({ id }, at) => ({ gameId, cardId: id, correct: at % 4 > 0, reviewedAt })),
     );
   });
-  expect(await countDue(store, gameId, '2027-01-05')).toBe(500);
+  expect(await dueOn(store, gameId, '2027-01-05')).toBe(500);
   const [reads, writes] = [jest.spyOn(store, 'sql'), jest.spyOn(store, 'write')];
-  expect(await countDue(store, gameId, '2027-02-01')).toBe(2000);
+  expect(await dueOn(store, gameId, '2027-02-01')).toBe(2000);
   expect(reads.mock.calls.join()).not.toContain('records');
   expect(writes).not.toHaveBeenCalled();
 });

@@ -40,21 +40,16 @@ async function replayStale(
 }
 
 /** Replays the cards that changed since last time. The scheduler loads only if there are any. */
-async function catchUp(store: Store): Promise<void> {
-  try {
-    while ((await staleCards(store)).length > 0) {
-      const { dueAfter } = await import('../domain/schedule');
-      await store.write((tx) => replayStale(tx, dueAfter));
-    }
-  } catch {
-    // A full disk must not take Home down. The cards stay stale, and the next read tries again.
+export async function updateSchedules(store: Store): Promise<void> {
+  while ((await staleCards(store)).length > 0) {
+    const { dueAfter } = await import('../domain/schedule');
+    await store.write((tx) => replayStale(tx, dueAfter));
   }
 }
 
-/** How many of a game's cards are due by the end of a day. */
-export async function countDue(store: Store, gameId: string, day: string): Promise<number> {
-  await catchUp(store);
-  const [row] = await store.sql<{ total: number }>(`SELECT count(*) AS total ${DUE}`, [
+/** How many of a game's cards are due by the end of a day, as of `updateSchedules`. */
+export async function countDue(db: Reader, gameId: string, day: string): Promise<number> {
+  const [row] = await db.sql<{ total: number }>(`SELECT count(*) AS total ${DUE}`, [
     gameId,
     endOf(day),
   ]);
@@ -63,15 +58,15 @@ export async function countDue(store: Store, gameId: string, day: string): Promi
 
 /** The ids of the cards due by the end of a day, longest overdue first. */
 export async function listDue(
-  store: Store,
+  db: Reader,
   gameId: string,
   day: string,
   limit: number,
 ): Promise<string[]> {
-  await catchUp(store);
-  const rows = await store.sql<{ id: string }>(
-    `SELECT card_id AS id ${DUE} ORDER BY due_at LIMIT ?`,
-    [gameId, endOf(day), limit],
-  );
+  const rows = await db.sql<{ id: string }>(`SELECT card_id AS id ${DUE} ORDER BY due_at LIMIT ?`, [
+    gameId,
+    endOf(day),
+    limit,
+  ]);
   return rows.map((row) => row.id);
 }

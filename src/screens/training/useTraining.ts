@@ -1,8 +1,9 @@
 import { useLive } from '../../context/live';
+import { showError } from '../../context/toasts';
 import { useToday } from '../../context/useToday';
 import { useStore } from '../../context/workspace';
 import { listSteps, type Step } from '../../services/plans';
-import { countDue } from '../../services/schedules';
+import { countDue, updateSchedules } from '../../services/schedules';
 
 export function useSteps(planId: string): Step[] | undefined {
   return useLive(['steps', planId], ['planSteps', 'drills'], (db) => listSteps(db, planId));
@@ -19,7 +20,9 @@ export function useRepsToday(gameId: string): Record<string, number> | undefined
 export function useDueCount(gameId: string): number | undefined {
   const store = useStore();
   const today = useToday();
-  return useLive(['due', gameId, today], ['cardReviews', 'quizCards'], () =>
-    countDue(store, gameId, today),
-  );
+  return useLive(['due', gameId, today], ['cardReviews', 'quizCards'], async () => {
+    // A full disk must not take Home down: the next read tries again.
+    await updateSchedules(store).catch(showError);
+    return countDue(store, gameId, today);
+  });
 }

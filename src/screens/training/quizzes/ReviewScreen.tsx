@@ -2,7 +2,6 @@ import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { useList, useLive } from '../../../context/live';
-import { useStore } from '../../../context/workspace';
 import { dayOf } from '../../../domain/days';
 import { listDue } from '../../../services/schedules';
 import { go } from '../../navigate';
@@ -15,18 +14,20 @@ const CARDS_PER_SITTING = 50;
 
 function Sitting({ gameId, onMore }: { gameId: string; onMore: () => void }): ReactElement | null {
   const { t } = useTranslation();
-  const store = useStore();
+  const due = useDueCount(gameId);
   // Chosen once, on no topic: marking a card changes what is due, but not this sitting.
-  const ids = useLive(['sitting', useId()], [], () =>
-    listDue(store, gameId, dayOf(Date.now()), CARDS_PER_SITTING),
+  const ids = useLive(
+    ['sitting', useId()],
+    [],
+    (db) => listDue(db, gameId, dayOf(Date.now()), CARDS_PER_SITTING),
+    { enabled: due !== undefined },
   );
   const cards = useList('quizCards', { where: { id: ids } }, { enabled: !!ids });
-  const stillDue = useDueCount(gameId);
   if (!ids || !cards) return null;
   return (
     <Deck
       cards={cards}
-      next={stillDue ? { label: t('review.more'), onPress: onMore } : undefined}
+      next={due ? { label: t('review.more'), onPress: onMore } : undefined}
       empty={
         <EmptyState
           icon="checkmark-done"
