@@ -22,6 +22,11 @@ it('keeps a miss due until it is answered', () => {
   expect(daysAway(wrong(0), right(0.001))).toBeGreaterThanOrEqual(1);
 });
 
+it('survives reviews stamped by a wildly wrong clock', () => {
+  const ends = [0, 8.64e15, 8.64e15].map((reviewedAt) => ({ correct: true, reviewedAt }));
+  expect(() => dueAfter(ends)).not.toThrow();
+});
+
 it('reaches one later day whatever order the reviews arrive in', () => {
   const moment = fc.oneof(
     fc.nat(20).map((day) => START + day * DAY),

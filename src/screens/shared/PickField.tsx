@@ -4,6 +4,7 @@ import type { Binding, FieldProps } from '../../components/Field';
 import { Column } from '../../components/Layout';
 import { TextField } from '../../components/TextField';
 import { useList } from '../../context/live';
+import { declarationOf } from '../../domain/records';
 import { NOTHING_PICKED, pickOf, type Pickable, type Picked } from '../../services/picks';
 import { space } from '../../styles/theme';
 
@@ -15,17 +16,17 @@ interface Props extends Binding<Picked>, FieldProps {
   placeholder: string;
 }
 
-/** One of a game's records: tap a recent one, or type to narrow them. Save it with `findPicked`. */
+/** One of a game's records: tap one of the first or newest, or type to narrow them. Save it with `findPicked`. */
 export function PickField({ type, gameId, value, onChange, ...field }: Props): ReactElement {
   const matching = value.id ? '' : value.name;
   const found = useList(
     type,
-    { where: { gameId }, matching, descending: true, limit: MOST_OFFERED },
+    { where: { gameId }, matching, descending: !declarationOf(type).sortBy, limit: MOST_OFFERED },
     { keepPrevious: true },
   );
-  const recent = (found ?? []).map((record) => pickOf(type, record));
+  const listed = (found ?? []).map((record) => pickOf(type, record));
   const offered =
-    value.id && !recent.some(({ id }) => id === value.id) ? [value, ...recent] : recent;
+    value.id && !listed.some(({ id }) => id === value.id) ? [value, ...listed] : listed;
   return (
     <Column gap={space.sm}>
       <TextField {...field} value={value.name} onChange={(name) => onChange({ id: null, name })} />

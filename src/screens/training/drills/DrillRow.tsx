@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Drill } from '../../../services/drills';
-import { space } from '../../../styles/theme';
+import { RowWithButtons } from '../RowWithButtons';
 import { useRepsToday } from '../useTraining';
 import { DrillProgress } from './DrillProgress';
 import { RepButtons } from './RepButtons';
@@ -11,13 +10,8 @@ export function DrillRow({ drill }: { drill: Drill }): ReactElement {
   const reps = useRepsToday(drill.gameId);
   const { count } = useRepCounter(drill);
   return (
-    <View>
+    <RowWithButtons buttons={<RepButtons name={drill.name} onCount={count} />}>
       <DrillProgress drill={drill} reps={reps?.[drill.id]} />
-      <View style={styles.buttons}>
-        <RepButtons name={drill.name} onCount={count} />
-      </View>
-    </View>
+    </RowWithButtons>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { padding: space.md, paddingTop: 0 } });

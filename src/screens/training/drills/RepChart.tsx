@@ -33,7 +33,7 @@ export function RepChart({ days, target }: { days: DayTotal[]; target: number })
         <Inline gap={6}>
           <View style={[styles.line, styles.key]} />
           <Text variant="small" tone="muted">
-            {t('drills.chartTarget', { target })}
+            {t('drills.targetOf', { target })}
           </Text>
         </Inline>
       </Inline>

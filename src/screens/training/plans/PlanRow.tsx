@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '../../../components/Row';
 import type { Plan } from '../../../services/plans';
 import { go } from '../../navigate';
+import { RowWithButtons } from '../RowWithButtons';
 import { useSteps } from '../useTraining';
 import { StartButton } from './StartButton';
 import { usePlanFacts } from './usePlanFacts';
@@ -10,12 +11,16 @@ export function PlanRow({ plan }: { plan: Plan }): ReactElement {
   const steps = useSteps(plan.id);
   const { length, size, days } = usePlanFacts(plan, steps);
   return (
-    <Row
-      overline={days}
-      title={plan.name}
-      subtitle={steps ? `${size} · ${length}` : ' '}
-      controls={!!steps?.length && <StartButton compact plan={plan} />}
-      onPress={() => go('Training', { part: 'plans', id: plan.id })}
-    />
+    <RowWithButtons
+      buttons={<StartButton kind="secondary" plan={plan} disabled={steps?.length === 0} />}
+    >
+      <Row
+        icon="stopwatch-outline"
+        overline={days}
+        title={plan.name}
+        subtitle={steps ? `${size} · ${length}` : ' '}
+        onPress={() => go('Training', { part: 'plans', id: plan.id })}
+      />
+    </RowWithButtons>
   );
 }

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { Button, type ButtonProps } from '../../../components/Button';
 import { useWrite } from '../../../context/actions';
 import { useLocal } from '../../../context/live';
 import { runKey, startPlan, type Plan } from '../../../services/plans';
 import { go } from '../../navigate';
 
+interface Props extends Pick<ButtonProps, 'compact' | 'kind' | 'disabled'> {
+  plan: Plan;
+}
+
 /** Starts a plan and opens the runner, or returns to the run that is under way. */
-export function StartButton({ plan, compact }: { plan: Plan; compact?: boolean }): ReactElement {
+export function StartButton({ plan, ...look }: Props): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
   const { id, name } = plan;
@@ -16,7 +20,7 @@ export function StartButton({ plan, compact }: { plan: Plan; compact?: boolean }
     write((tx) => startPlan(tx, id, Date.now()), { onDone: () => go('PlanRun', { id }) });
   return (
     <Button
-      compact={compact}
+      {...look}
       icon="play"
       label={t(`training.${verb}`)}
       aria-label={t(`training.${verb}Named`, { name })}

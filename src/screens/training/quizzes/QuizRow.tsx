@@ -3,16 +3,20 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import type { Quiz } from '../../../services/quizzes';
 import { go } from '../../navigate';
+import { RowWithButtons } from '../RowWithButtons';
 import { useQuizFacts } from './useQuizFacts';
 
 export function QuizRow({ quiz }: { quiz: Quiz }): ReactElement {
-  const facts = useQuizFacts(quiz);
+  const { size, lastScore, start } = useQuizFacts(quiz);
   return (
-    <Row
-      title={quiz.title}
-      subtitle={facts ? `${facts.size} · ${facts.lastScore}` : ' '}
-      controls={facts && <Button compact {...facts.start} />}
-      onPress={() => go('Training', { part: 'quizzes', id: quiz.id })}
-    />
+    <RowWithButtons buttons={<Button kind="secondary" {...start} />}>
+      <Row
+        icon="help-circle-outline"
+        tone="purple"
+        title={quiz.title}
+        subtitle={size ? `${size} · ${lastScore}` : ' '}
+        onPress={() => go('Training', { part: 'quizzes', id: quiz.id })}
+      />
+    </RowWithButtons>
   );
 }

@@ -46,7 +46,7 @@ export function QuizScreen({ quiz }: { quiz: Quiz }): ReactElement {
         onEndReached={cards.more}
         empty={<EmptyState icon="albums-outline" message={t('quizzes.noCards')} action={addCard} />}
         header={
-          facts &&
+          !!facts.size &&
           !!cards.items?.length && (
             <>
               <Headline figure={facts.size} caption={facts.lastScore}>

@@ -12,8 +12,8 @@ interface QuizFacts {
   start: ButtonProps;
 }
 
-/** A quiz's size and last score in words, and its Start button. Undefined while loading. */
-export function useQuizFacts({ id, title }: Quiz): QuizFacts | undefined {
+/** A quiz's size and last score in words, empty while loading, and its Start button. */
+export function useQuizFacts({ id, title }: Quiz): QuizFacts {
   const { t } = useTranslation();
   const where = { quizId: id };
   const found = useLive(['quizFacts', id], ['quizCards', 'quizRuns'], (db) =>
@@ -22,19 +22,19 @@ export function useQuizFacts({ id, title }: Quiz): QuizFacts | undefined {
       db.list('quizRuns', { where, descending: true, limit: 1 }),
     ]),
   );
-  if (!found) return undefined;
+  const start: ButtonProps = {
+    icon: 'play',
+    label: t('training.start'),
+    'aria-label': t('training.startNamed', { name: title }),
+    onPress: () => go('QuizRun', { id }),
+  };
+  if (!found) return { size: '', lastScore: '', start };
   const [count, [run]] = found;
   return {
     size: t('quizzes.cardCount', { count }),
     lastScore: run
       ? t('quizzes.lastScore', { percent: percentOf(run.correct, run.total) })
       : t('quizzes.neverRun'),
-    start: {
-      icon: 'play',
-      label: t('training.start'),
-      'aria-label': t('training.startNamed', { name: title }),
-      disabled: count === 0,
-      onPress: () => go('QuizRun', { id }),
-    },
+    start: { ...start, disabled: count === 0 },
   };
 }

@@ -3,7 +3,7 @@ import { atStep, withPause, withReps, type PlanRun } from '../../../domain/planR
 import { tapFeedback } from '../../../platform/haptics';
 import { changeRun } from '../../../services/plans';
 
-interface RunControls {
+export interface RunControls {
   togglePause: () => void;
   skip: () => void;
   back: () => void;
