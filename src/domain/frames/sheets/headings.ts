@@ -15,7 +15,7 @@ export const ROLES = [
 ] as const;
 export type Role = (typeof ROLES)[number];
 
-const SHORT_HEADER = ROLES.slice(0, 5);
+export const SHORT_HEADER = ROLES.slice(0, 5);
 const LONGEST_HEADING = 80;
 
 /** Each role's usual headings, the surest first, as `headingKey` spells them. */

@@ -61,7 +61,7 @@ function isSectionHeading(cells: readonly string[], input: string): boolean {
   return cells.filter(Boolean).length === 1 && !(/\d/.test(input) && !/\p{L}{4}/u.test(input));
 }
 
-const UNIT = /^([([]?(f|frames?|フレーム)[)\]]?)?$/i;
+const UNIT = /^([([]?(-|f|frames?|フレーム)[)\]]?)?$/i;
 const TOTAL = /^(totals?|sum|average|合計|平均)$/i;
 
 /** The header again, a row of units under it, or a row of totals. */

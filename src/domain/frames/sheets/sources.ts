@@ -1,6 +1,6 @@
 import { moveKeys } from '../moveKey';
 import { meetCharacter, namedInFile } from './characterNames';
-import { proposeColumns, type Columns } from './columns';
+import { isComplete, proposeColumns, type Columns } from './columns';
 import { readMoves, type Reading, type SheetFields } from './readMoves';
 import type { Sheet } from './sheet';
 
@@ -42,6 +42,31 @@ export function importsAtOnce(sources: readonly Source[], open: string): boolean
       source.moves.length > 0 &&
       (!asksCharacter(source) || isSettled(source)),
   );
+}
+
+/** What the player must still settle before these can be imported. */
+export function obstacleTo(sources: readonly Source[]): 'incomplete' | 'needsCharacter' | null {
+  if (!sources.every(({ columns }) => isComplete(columns))) return 'incomplete';
+  return sources.some((source) => !source.character.trim() && asksCharacter(source))
+    ? 'needsCharacter'
+    : null;
+}
+
+/** Sheets that share a header, and so one matching. A sheet without a header stands alone. */
+export function groupByHeader(sources: readonly Source[]): [Source, ...Source[]][] {
+  const groups = new Map<string | Source, [Source, ...Source[]]>();
+  for (const source of sources) {
+    const { header } = source.sheet;
+    const key = header.length > 0 ? JSON.stringify([header, source.columns]) : source;
+    groups.set(key, [...(groups.get(key) ?? []), source]);
+  }
+  return [...groups.values()];
+}
+
+export function toggleLines(source: Source, lines: readonly number[]): Source {
+  const unticked = new Set(source.unticked);
+  for (const line of lines) if (!unticked.delete(line)) unticked.add(line);
+  return { ...source, unticked };
 }
 
 /** A move that two sheets both have is one move, and the later sheet has the say. */
