@@ -27,6 +27,8 @@ export const frameRecords = {
       notes: text(MOVE_LIMITS.notes),
       /** The player's own words. No import touches them. */
       myNotes: text(MOVE_LIMITS.myNotes),
+      /** Set on the tombstone of a move that two devices both had: the copy that was kept. */
+      sameAs: orNull(id),
     },
     { parents: ['characterId'], text: ['input', 'name', 'myNotes'], sortBy: 'order' },
   ),
