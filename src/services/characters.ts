@@ -1,5 +1,5 @@
 import type { Saved } from '../domain/records';
-import { InvalidFields } from '../domain/refusal';
+import { reportUnder } from '../domain/reportUnder';
 import { distinctNames, fold } from '../domain/text';
 import type { Reader } from './database/reader';
 import type { Transaction } from './database/transaction';
@@ -37,10 +37,7 @@ export async function addCharacters(
       'characters',
       fresh.map((name) => ({ gameId, name })),
     )
-    .catch((error: unknown) => {
-      const problem = error instanceof InvalidFields && error.fields.name;
-      throw problem ? new InvalidFields({ [field]: problem }) : error;
-    });
+    .catch(reportUnder({ name: field }));
   return { roster: [...known, ...added], added };
 }
 

@@ -13,7 +13,7 @@ export async function launch({ services = {}, driver = sqliteDriver(), onboarded
   const onStore = jest.fn(() => null);
   const Probe = () => onStore(useStore());
   render(
-    <App services={{ openDatabase: async () => driver, ...services }}>
+    <App services={{ openDatabase: async () => driver, pro: { version: '1.0.0' }, ...services }}>
       <Probe />
     </App>,
   );
