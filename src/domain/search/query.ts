@@ -4,7 +4,12 @@ export const QUERY_LIMIT = 200;
 
 const SHORTEST_NICKNAME = 3;
 
-export const wordsIn = (query: string): string[] => fold(query).split(' ').filter(Boolean);
+/** A query's folded words. Tags are shown with a `#`, and stored without. */
+export const wordsIn = (query: string): string[] =>
+  fold(query)
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => word.replace(/^#(?=\p{L})/u, ''));
 
 /** A folded word as it may stand in a note: `df2` is also `df+2` and `d/f+2`. */
 export function variantsOf(word: string): string[] {

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
-import { Column, Inline } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { RowButton } from '../../components/RowButton';
 import { Text } from '../../components/Text';
 import { frameText } from '../../domain/frames/move';
 import { isMove, labelOf, type Answer } from '../../services/punishStars';
+import { space } from '../../styles/theme';
 import type { Starring } from './useStarring';
 
 interface Props extends Starring {
@@ -28,10 +29,10 @@ export function AnswerRow({ answer, tooSlow, starred, onToggle }: Props): ReactE
   return (
     <RowButton role="checkbox" aria-checked={starred} onPress={onToggle}>
       <Column grow gap={2}>
-        <Inline wrap style={styles.title}>
+        <View style={styles.title}>
           <Text variant={move ? 'mono' : 'strong'}>{labelOf(answer)}</Text>
           {!!move?.name && <Text variant="small">{move.name}</Text>}
-        </Inline>
+        </View>
         {!!details && (
           <Text variant="small" tone="muted" numberOfLines={2}>
             {details}
@@ -54,4 +55,6 @@ export function AnswerRow({ answer, tooSlow, starred, onToggle }: Props): ReactE
   );
 }
 
-const styles = StyleSheet.create({ title: { alignItems: 'baseline', rowGap: 0 } });
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+});

@@ -64,7 +64,7 @@ export function MoveCard({ move, safeLimit }: { move: Move; safeLimit: number })
         })}
       </Inline>
       {extras.length > 0 && (
-        <Inline wrap style={styles.extras}>
+        <Inline wrap gap={space.md}>
           {extras.map((column) => (
             <Inline key={column} style={styles.name}>
               <Text variant="small" tone="muted">
@@ -93,5 +93,4 @@ const styles = StyleSheet.create({
   },
   cell: { marginVertical: 'auto' },
   figure: { fontSize: 20 },
-  extras: { columnGap: space.lg },
 });

@@ -126,6 +126,6 @@ export function StarredPunishes({
 
 const styles = StyleSheet.create({
   line: { flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
-  theirs: { flexGrow: 1, flexShrink: 1, flexBasis: 140, justifyContent: 'space-between' },
-  mine: { flexGrow: 1, flexShrink: 1, flexBasis: 155 },
+  theirs: { flexGrow: 1, flexShrink: 1, flexBasis: 135, justifyContent: 'space-between' },
+  mine: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -11,8 +11,10 @@ import { QUERY_LIMIT } from '../../domain/search/query';
 import { useShortcuts } from '../../platform/useShortcuts';
 import type { Search } from '../../services/search/searchEverything';
 import { size, space } from '../../styles/theme';
+import { useIsWide } from '../../styles/useTheme';
 import { useParams } from '../navigate';
 import type { Routes } from '../routes';
+import { openRecord } from '../shared/openRecord';
 import { Screen } from '../shared/Screen';
 import { ResultList } from './ResultList';
 import { useSearch } from './useSearch';
@@ -22,6 +24,7 @@ const PAGE = 50;
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const navigation = useNavigation<NavigationProp<Routes, 'Search'>>();
   const [text, setText] = useState(useParams<'Search'>().q ?? '');
   const [extent, setExtent] = useState<Pick<Search, 'only' | 'limit'>>(EVERY_GROUP);
@@ -38,6 +41,11 @@ export function SearchScreen(): ReactElement {
     change('');
     field.current?.focus();
   };
+  // On a phone the key only puts the keyboard away.
+  const openFirst = (): void => {
+    const first = results?.query === text.trim() && results.groups[0]?.hits[0];
+    if (wide && first) openRecord(first.type, first.record);
+  };
   return (
     <Screen title={t('sections.Search')}>
       <Column style={styles.top}>
@@ -47,6 +55,7 @@ export function SearchScreen(): ReactElement {
           label={t('searchAll.label')}
           value={text}
           onChange={change}
+          onSubmitEditing={openFirst}
           // Browsers limit how often an address may change, so it follows when typing is over.
           onBlur={() => navigation.setParams({ q: text || undefined })}
         />

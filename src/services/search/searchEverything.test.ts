@@ -96,7 +96,9 @@ it('finds a built-in tag by its translation', async () => {
   const replay = await app.addReplay();
   await app.add('replayNotes', { replayId: replay.id, timeSec: 1, tags: ['habit'] });
   i18next.addResource('en', 'translation', 'replayTags.habit', '手癖');
-  expect(await hitsOf('replayNotes', '手癖')).toMatchObject([{ excerpt: [{ text: '手癖' }] }]);
+  expect(await hitsOf('replayNotes', '手癖')).toMatchObject([
+    { excerpt: [{ text: '#' }, { text: '手癖' }] },
+  ]);
 });
 
 it('does not let a thousand matches of one kind hide the one of another', async () => {

@@ -99,9 +99,9 @@ function quote(entry: Entry, query: string): Part[] {
     const spans = findMatches(myNotes, query);
     return spans.length > 0 ? excerptOf(myNotes, spans) : [];
   }
-  const text = wordsOf(entry.type, entry.fields ?? {})
-    .map((words) => (entry.type === 'replayNotes' ? tagLabel(words, t) : words))
-    .join(' · ');
+  const { tags = [], ...fields }: { tags?: string[] } = entry.fields ?? {};
+  const labels = tags.map((tag) => `#${entry.type === 'replayNotes' ? tagLabel(tag, t) : tag}`);
+  const text = [wordsOf(entry.type, fields).join(' · '), ...labels].join(' ').trim();
   return excerptOf(text, findMatches(text, query));
 }
 
@@ -129,5 +129,10 @@ export async function searchEverything(db: Reader, search: Search): Promise<Resu
       return { id, hits: await asHits(db, shown), more: found.length > limit };
     }),
   );
-  return groups.filter(({ hits }) => hits.length > 0);
+  // Plain words are likelier the player's own than part of a move's name.
+  const trails = ({ id }: ResultGroup): boolean =>
+    id === 'moveRows' && !scope && !/[\d.+]/.test(fold(query));
+  return groups
+    .filter(({ hits }) => hits.length > 0)
+    .sort((a, b) => Number(trails(a)) - Number(trails(b)));
 }
