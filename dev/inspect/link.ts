@@ -1,3 +1,6 @@
-export function inspectLink(_argument: string): never {
-  throw new Error('Not built yet');
+import { readVideoLink, type VideoLink } from '../../src/domain/replays/videoLink';
+
+export function inspectLink(text: string): Omit<VideoLink, 'url'> {
+  const { kind, id, startSec } = readVideoLink(text);
+  return { kind, id, startSec };
 }

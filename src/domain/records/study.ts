@@ -28,6 +28,8 @@ export const studyRecords = {
       myCharacterId: orNull(id),
       opponentCharacterId: orNull(id),
       status: withDefault(oneOf(REPLAY_STATUSES), 'queued'),
+      /** Where the set begins, in a video that holds several. */
+      startSec: withDefault(seconds, 0),
       lastPositionSec: withDefault(seconds, 0),
     },
     { text: ['title', 'players'], sortBy: 'status' },
