@@ -1,7 +1,50 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlayer } from '../../context/player';
+import type { Replay } from '../../services/studyQueue';
+import { goBack, navigationRef, useParams, go } from '../navigate';
 import { Screen } from '../shared/Screen';
-import { WithGame } from '../shared/WithGame';
+import { WithRecord } from '../shared/WithRecord';
+import { useHasPicture } from './player/useHasPicture';
+import { useOpenVideo } from './player/useOpenVideo';
+import { usePlayerKeys } from './player/usePlayerKeys';
+import { ReplaySheet } from './queue/ReplaySheet';
+import { ReplayDesk } from './ReplayDesk';
+import { useReplayActions } from './useReplayActions';
+
+function minimize(): void {
+  usePlayer.setState({ kept: true });
+  goBack();
+  // Another replay's screen would take the player over.
+  if (navigationRef.getCurrentRoute()?.name === 'Replay') go('Study');
+}
+
+function ReplayStudy({ replay }: { replay: Replay }): ReactElement {
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState(false);
+  const hasPicture = useHasPicture(replay);
+  const actionsFor = useReplayActions({ onEdit: () => setEditing(true), onDeleted: goBack });
+  useOpenVideo(replay);
+  usePlayerKeys(useIsFocused() && hasPicture, minimize);
+  return (
+    <Screen
+      title={replay.title}
+      actions={
+        hasPicture ? [{ icon: 'chevron-down', label: t('video.minimize'), onPress: minimize }] : []
+      }
+      menu={actionsFor(replay)}
+    >
+      <ReplayDesk replay={replay} />
+      {editing && <ReplaySheet replay={replay} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
 
 export function ReplayScreen(): ReactElement {
-  return <WithGame title="Replay">{() => <Screen title="Replay" />}</WithGame>;
+  return (
+    <WithRecord type="replays" id={useParams<'Replay'>().id}>
+      {(replay) => <ReplayStudy replay={replay} />}
+    </WithRecord>
+  );
 }

@@ -1,2 +1,3 @@
 export { StudyScreen } from './StudyScreen';
 export { ReplayScreen } from './ReplayScreen';
+export { Player } from './player/Player';

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { usePlayer, type PlayerState, type Session } from '../../../context/player';
+import { useStore } from '../../../context/workspace';
+import { keepProgress, type Progress } from '../../../services/replays';
+
+/** At most this much is lost when the app is killed mid-play. */
+const SAVE_EVERY_SEC = 5;
+
+function progressOf({ time, playing, ended }: PlayerState, before: Progress): Progress {
+  const reached = ended ? 'done' : (before.reached ?? (playing ? 'watching' : undefined));
+  return { positionSec: ended ? 0 : Math.floor(time), reached };
+}
+
+/** Stores a session's position and status as it plays, and when it ends. Opening stores nothing. */
+export function useKeptProgress(session: Session): void {
+  const store = useStore();
+  useEffect(() => {
+    let latest: Progress = { positionSec: Math.floor(session.startSec) };
+    let saved = latest;
+    const saveIfMoved = (seconds: number): void => {
+      const moved = Math.abs(Number(latest.positionSec) - Number(saved.positionSec));
+      if (moved < seconds && latest.reached === saved.reached) return;
+      saved = latest;
+      // A lost position is not worth interrupting the video for.
+      store.write((tx) => keepProgress(tx, session.replayId, latest)).catch(() => undefined);
+    };
+    const unsubscribe = usePlayer.subscribe((player, before) => {
+      if (player.session !== session) return;
+      latest = progressOf(player, latest);
+      saveIfMoved(player.playing && player.stage === before.stage ? SAVE_EVERY_SEC : 1);
+    });
+    return () => {
+      unsubscribe();
+      saveIfMoved(1);
+    };
+  }, [store, session]);
+}
