@@ -9,16 +9,18 @@ import { ProHost } from '../screens/pro/ProHost';
 import { PlayerHost } from '../screens/study/PlayerHost';
 import { eraseExpired } from '../services/recentlyDeleted';
 import { Navigator } from './Navigator';
+import { useLegalVisit } from './useLegalVisit';
 
 /** Everything on screen once the workspace is open. */
 export function Shell(): ReactElement {
   const onboarded = usePreferences((preferences) => preferences.onboarded);
+  const readingLegal = useLegalVisit();
   const store = useStore();
   useAfterLaunch(() => store.write(eraseExpired));
   return (
     <AccountHost>
       <ProHost>
-        {onboarded ? (
+        {onboarded || readingLegal ? (
           <>
             <Navigator />
             <PlayerHost />

@@ -104,3 +104,10 @@ test('a wide window has the sidebar in place of tabs', async ({ page }) => {
   await expect(button(sidebar, 'Frame Data')).toHaveAttribute('aria-current', 'page');
   await expect(page.getByRole('tab')).toHaveCount(0);
 });
+
+test('a first-time visitor can read the Privacy page before onboarding', async ({ page }) => {
+  await page.goto('/privacy');
+  await expect(page.getByRole('heading', { level: 1 })).toContainText('Privacy');
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Welcome to Hitstop')).toBeVisible();
+});
