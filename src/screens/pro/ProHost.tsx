@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { BillingProvider } from '../../context/billing';
+import { UpdateGate } from './UpdateGate';
 
-export function ProHost({ children }: { children: ReactNode }): ReactNode {
-  return children;
+export function ProHost({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <BillingProvider>
+      <UpdateGate>{children}</UpdateGate>
+    </BillingProvider>
+  );
 }
