@@ -6,7 +6,7 @@ it('reads a roster however it was listed', () => {
 });
 
 it.each([
-  ['kazuya', 'Ka'],
+  ['kazuya', 'KA'],
   ['Devil Jin', 'DJ'],
   ['Jack-8', 'J8'],
   ['G', 'G'],

@@ -13,16 +13,16 @@ export interface Monogram {
   seed: number;
 }
 
-/** `Devil Jin` is DJ, `Kazuya` is Ka and `一八` is 一. */
+/** `Devil Jin` is DJ, `Kazuya` is KA and `一八` is 一. */
 export function monogramOf(name: string): Monogram {
   const [first = [...name], ...others] = (name.normalize().match(/[\p{L}\p{N}]+/gu) ?? []).map(
     (word) => [...word],
   );
   const [initial = ''] = first;
   const isNarrow = /[\p{Lu}\p{Ll}\d]/u.test(initial);
-  const second = others.at(-1)?.[0]?.toUpperCase() ?? first[1] ?? '';
+  const second = others.at(-1)?.[0] ?? first[1] ?? '';
   return {
-    letters: initial.toUpperCase() + (isNarrow ? second : ''),
+    letters: (isNarrow ? initial + second : initial).toUpperCase(),
     seed: [...fold(name)].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 65_521, 7),
   };
 }

@@ -107,6 +107,16 @@ test('an address opens the matchup at its note, however old', async ({ page }) =
   await expect(shown(page, 'The oldest')).toBeInViewport();
 });
 
+test('a note shows its moves as chips, and the replay that it came from', async ({ page }) => {
+  const { gameId, paul, add, note } = await withPaul(page);
+  await add('moveRows', { gameId, characterId: paul.id, input: 'uf+4', onBlock: -13 });
+  const replay = await add('replays', { gameId, title: 'Finals', source: 'localFile', uri: 'a' });
+  await note({ body: 'Blocked uf+4', origin: { replayId: replay.id, timeSec: 83 } });
+  await button(page, 'Paul, 1 note').click();
+  await expect(notes(page).getByRole('link')).toHaveText(/uf\+4\s−13/);
+  await expect(notes(page).getByRole('button', { name: /1:23/ })).toBeVisible();
+});
+
 test('the main follows a rename, a delete and its undoing', async ({ page }) => {
   await withPaul(page);
   await button(page, 'Kazuya, your main, 0 notes').click();

@@ -63,6 +63,7 @@ export function outlineOf(opening: string): { title?: string; preview?: string }
         .replace(LINE_MARK, '')
         .replace(/\[([^[\]]+)\]\([^()]*\)/g, '$1')
         .replace(/\*\*|~~|`/g, '')
+        .replace(/(^|\s)([*_])([^*_]+)\2/g, '$1$3')
         .trim(),
     )
     .filter((line) => /[^-=#|:\s]/.test(line));

@@ -122,7 +122,7 @@ describe('the toolbar', () => {
 });
 
 it('names a page by its first line', () => {
-  expect(outlineOf('\n# **Wall** game\n---\n- [ ] [4]6H, see [this](https://a.test)')).toEqual({
+  expect(outlineOf('\n# **Wall** *game*\n---\n- [ ] [4]6H, see [this](https://a.test)')).toEqual({
     title: 'Wall game',
     preview: '[4]6H, see this',
   });

@@ -84,7 +84,7 @@ export const GRAMMARS: Record<DrawnStyle, Grammar> = {
       namedMotion,
       // Small letters before a plus are a direction; `B` and `D` are buttons.
       motion(/^(?:[ud]\/?[fb]|[udfb])(?=\+)/y),
-      button(/[LMH][PK]|HS|PPP?|KKK?|[PKSHDLMABCEU]|\[(?:[LMH][PK]|HS|[PKSHDLMABCEU])\]/y),
+      button(/(?:[LMH][PK]){1,2}|HS|PPP?|KKK?|[PKSHDLMABCEU]|\[(?:[LMH][PK]|HS|[PKSHDLMABCEU])\]/y),
       // A small letter on its own is a word: "a".
       button(/[lmh][pk]|(?!^)(?:hs|ppp?|kkk?|[pkshdlmabceu])/y),
       join,
@@ -93,11 +93,11 @@ export const GRAMMARS: Record<DrawnStyle, Grammar> = {
   },
   tekken: {
     rules: [
-      state(/[a-z][a-z\d]{0,4}\.(?=.)|i?w[sr]|fc|ss[lr]?|bt|ch/iy),
+      state(/[a-z][a-z\d]{0,5}\.(?=.)|i?w[sr]|fc|ss[lr]?|bt|ch/iy),
       namedMotion,
       dash,
       motion(/[ud]\/?[fb]|[udfbn]/iy, isCapital),
-      button(/[1-4]\*?/y),
+      button(/[1-4]\*{0,2}/y),
       join,
     ],
     shape: DIGITS_ARE_BUTTONS,

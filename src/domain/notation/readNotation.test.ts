@@ -54,6 +54,11 @@ it('reads 2 as a direction in one game and a button in another', () => {
   expect([draw('2', 'numpad'), draw('2', 'tekken')]).toEqual(['↓', '(2)']);
 });
 
+it('keeps the parts of a string together', () => {
+  const steps = readNotation('df+1,2 > f,n,d,df:2', 'tekken');
+  expect(steps.map(({ text }) => text)).toEqual(['df+1,2', ' > ', 'f,n,d,df:2']);
+});
+
 it.each(NOTATION_STYLES)('%s: words and figures stay as typed', (style) => {
   const prose = 'DASH then a fun dash, x2 for 2360 (35%), i14, -12 or +4, 1.5 s, für début 対空 👊';
   expect(readNotation(prose, style)).toEqual([{ text: prose, signs: [] }]);

@@ -33,14 +33,26 @@ function signsOf(word: string, { rules, shape }: Grammar): Sign[] {
   return shape.test(parts) ? signs : [];
 }
 
+/** Text runs on from text, and the parts of a string such as `f,n,d,df+2` make one move. */
+function append(steps: Step[], { text, signs }: Step): void {
+  const [earlier, last] = [steps.at(-2), steps.at(-1)];
+  if (last?.signs.length === 0 && signs.length === 0) {
+    last.text += text;
+  } else if (earlier && last && /^[,~:]$/.test(last.text)) {
+    steps.pop();
+    earlier.text += last.text + text;
+    earlier.signs.push({ kind: 'join', label: last.text }, ...signs);
+  } else {
+    steps.push({ text, signs });
+  }
+}
+
 /** Reads inputs in a game's notation. The steps' texts, joined, are the text that was given. */
 export function readNotation(inputs: string, style: NotationStyle): Step[] {
   const steps: Step[] = [];
   for (const text of inputs.split(WORDS).filter(Boolean)) {
     const signs = style === 'plain' ? [] : signsOf(text.normalize('NFKC'), GRAMMARS[style]);
-    const last = steps.at(-1);
-    if (last?.signs.length === 0 && signs.length === 0) last.text += text;
-    else steps.push({ text, signs });
+    append(steps, { text, signs });
   }
   return steps;
 }

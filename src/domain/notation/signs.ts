@@ -8,7 +8,7 @@ export type Sign =
   | { kind: 'button'; label: string; held: boolean }
   /** What the move starts from: `j.`, `WS`, a stance. */
   | { kind: 'state'; label: string }
-  /** `+` for together, `/` for either. */
+  /** `+` for together, `/` for either, `,` for one after the other. */
   | { kind: 'join'; label: string };
 
 /** A stretch of the typed text: a move or, with no signs, whatever stands between moves. */

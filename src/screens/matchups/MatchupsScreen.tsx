@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../context/live';
 import { useParams } from '../navigate';
 import { SplitScreen } from '../shared/SplitScreen';
 import { WithGame } from '../shared/WithGame';
@@ -10,7 +11,9 @@ import { RosterSheet } from './RosterSheet';
 
 export function MatchupsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, noteId } = useParams<'Matchups'>();
+  const { id: askedId, noteId } = useParams<'Matchups'>();
+  // Sync may merge the open character into a namesake, who then has the notes.
+  const id = useRecord('characters', askedId)?.sameAs ?? askedId;
   const [adding, setAdding] = useState(false);
   const title = t('sections.Matchups');
   return (

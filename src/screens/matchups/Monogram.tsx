@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { monogramOf } from '../../domain/roster';
-import type { Tone } from '../../styles/theme';
+import { darkTheme, type Tone } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 
 const TONES: readonly Tone[] = ['cyan', 'orange', 'purple', 'good', 'bad'];
@@ -34,8 +34,8 @@ export function Monogram({ name, lit, style }: Props): ReactElement {
   const theme = useTheme();
   const { letters, seed } = monogramOf(name);
   const tone = TONES[seed % TONES.length] ?? 'cyan';
-  const backgroundColor = lit ? theme.ink[tone] : theme.tint[tone];
-  const ink = lit ? theme.card : theme.ink[tone];
+  const backgroundColor = lit ? darkTheme.ink[tone] : theme.tint[tone];
+  const ink = lit ? theme.onFill : theme.ink[tone];
   return (
     <View aria-hidden style={[styles.field, { backgroundColor }, style]}>
       <Svg
@@ -46,7 +46,7 @@ export function Monogram({ name, lit, style }: Props): ReactElement {
         style={StyleSheet.absoluteFill}
       >
         {PATTERNS[seed % PATTERNS.length]?.map((layer, at) => (
-          <Path key={layer} d={layer} fill={ink} opacity={at === 0 ? 0.09 : 0.2} />
+          <Path key={layer} d={layer} fill={ink} opacity={at === 0 ? 0.08 : 0.16} />
         ))}
       </Svg>
       <Text allowFontScaling={false} color={ink} style={styles.letters}>

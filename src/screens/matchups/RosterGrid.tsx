@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +7,7 @@ import { SearchField } from '../../components/SearchField';
 import { useCharacters, useMainCharacter } from '../../context/games';
 import { useLive } from '../../context/live';
 import { fold } from '../../domain/text';
+import type { Character } from '../../services/characters';
 import type { Game } from '../../services/games';
 import { size, space } from '../../styles/theme';
 import { useIsWide } from '../../styles/useTheme';
@@ -14,6 +15,9 @@ import { CharacterTile } from './CharacterTile';
 
 /** A roster this small needs no search, and is probably not finished. */
 const SMALL_ROSTER = 6;
+
+/** Near enough to bring a row into view. */
+const ROW_HEIGHT = 136;
 
 function useColumns(besidePane: boolean): number {
   const { width, fontScale } = useWindowDimensions();
@@ -38,17 +42,26 @@ export function RosterGrid({ game, openId, onAdd }: Props): ReactElement | null 
     db.totalsBy('matchupNotes', 'opponentCharacterId', { where: { gameId: game.id } }),
   );
   const [search, setSearch] = useState('');
+  const list = useRef<FlatList<Character>>(null);
   if (!roster || !counts) return null;
 
   const small = roster.length <= SMALL_ROSTER && !search;
   const shown = roster.filter(({ name }) => fold(name).includes(fold(search)));
+  const openRow = Math.floor(shown.findIndex(({ id }) => id === openId) / columns);
+  // The grid narrows when a matchup opens beside it, which moves the chosen tile far down.
+  const showOpenRow = (): void => {
+    if (openRow > 1)
+      list.current?.scrollToOffset({ offset: (openRow - 1) * ROW_HEIGHT, animated: false });
+  };
   return (
     <FlatList
       key={columns}
+      ref={list}
       {...scroll}
       data={shown}
       numColumns={columns}
-      initialNumToRender={6}
+      initialNumToRender={openRow + 7}
+      onLayout={showOpenRow}
       windowSize={5}
       contentContainerStyle={[scroll.contentContainerStyle, styles.grid]}
       ListHeaderComponentStyle={styles.cell}

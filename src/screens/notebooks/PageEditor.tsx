@@ -30,7 +30,7 @@ export function PageEditor({ page }: { page: PageText }): ReactElement {
   const theme = useTheme();
   const marginBottom = useContext(FloatingHeight);
   const input = useRef<TextInput>(null);
-  const { apply, inputProps } = useTextEdits(page.text, page.change);
+  const { apply, inputProps } = useTextEdits(page.text, page.change, { startAtEnd: true });
   const stuck = page.tooLong || !!page.failure;
   const progress = page.unsaved ? 'saving' : 'saved';
 
@@ -90,8 +90,9 @@ const useStyles = makeStyles((theme) => ({
   input: {
     flex: 1,
     padding: space.md,
-    borderBottomLeftRadius: radius.md,
-    borderBottomRightRadius: radius.md,
+    // The caret shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: theme.text,
     fontSize: 16,
     lineHeight: 24,

@@ -9,10 +9,16 @@ interface TextEdits {
 }
 
 /** Lets buttons edit an input at its caret. */
-export function useTextEdits(value: string, onChange: (value: string) => void): TextEdits {
+export function useTextEdits(
+  value: string,
+  onChange: (value: string) => void,
+  { startAtEnd = false } = {},
+): TextEdits {
   const caret = useRef({ start: Infinity, end: Infinity });
   // Set only until the input has taken it: a controlled selection disturbs typing.
-  const [selection, setSelection] = useState<TextInputProps['selection']>();
+  const [selection, setSelection] = useState(
+    startAtEnd ? { start: value.length, end: value.length } : undefined,
+  );
   return {
     apply: (edit) => {
       const { start, end } = caret.current;

@@ -21,7 +21,7 @@ export const Notation = memo(function Notation({
 }: Props): ReactElement | null {
   if (inputs.trim() === '') return null;
   return (
-    <Inline wrap accessible role="img" aria-label={inputs} gap={size / 5} style={styles.lines}>
+    <Inline wrap accessible role="img" aria-label={inputs} gap={size / 4} style={styles.lines}>
       {readNotation(inputs, notation).map(({ text, signs }, at) =>
         signs.length > 0 ? (
           <Inline key={at} wrap gap={2} style={styles.move}>

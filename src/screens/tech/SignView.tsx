@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import type { Direction, Sign } from '../../domain/notation/signs';
-import { radius, type Tone } from '../../styles/theme';
+import { darkTheme, radius, type Tone } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 
 const ARROW = 'M4.5 9.8h7.5V5.5l7.5 6.5-7.5 6.5v-4.3H4.5z';
@@ -60,19 +60,26 @@ export function SignView({ sign, size }: { sign: Sign; size: number }): ReactEle
     );
   }
   const type = { fontSize: size * 0.54 };
-  if (sign.kind !== 'button') {
-    const look = sign.kind === 'state' && [styles.state, { backgroundColor: theme.tint.muted }];
+  if (sign.kind === 'join') {
     return (
-      <Text variant="mono" tone={look ? undefined : 'muted'} style={[type, look]}>
+      <Text variant="strong" tone="muted" style={type}>
+        {sign.label}
+      </Text>
+    );
+  }
+  if (sign.kind === 'state') {
+    return (
+      <Text variant="mono" style={[type, styles.state, { backgroundColor: theme.tint.muted }]}>
         {sign.label}
       </Text>
     );
   }
   const tone = BUTTON_TONES.find(([firsts]) => firsts.includes(sign.label.charAt(0)))?.[1];
-  const face = { minWidth: size, minHeight: size, backgroundColor: theme.ink[tone ?? 'muted'] };
+  // The dark theme's inks are bright enough to serve as fills in both themes.
+  const face = { minWidth: size, minHeight: size, backgroundColor: darkTheme.ink[tone ?? 'muted'] };
   return (
     <View style={[styles.button, face]}>
-      <Text variant="mono" color={theme.card} style={type}>
+      <Text variant="mono" color={theme.onFill} style={type}>
         {sign.held ? `[${sign.label}]` : sign.label}
       </Text>
     </View>

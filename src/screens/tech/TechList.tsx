@@ -22,14 +22,19 @@ export function TechList({ game: { id: gameId, notation }, openId, add }: Props)
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosenId, setChosenId] = useState<string>();
-  const counts = useLive(['techCounts', gameId], ['techs'], (db) =>
-    db.totalsBy('techs', 'characterId', { where: { gameId } }),
-  );
-  const characters = useCharacters(gameId)?.filter(({ id }) => counts?.[id]) ?? [];
-  const characterId = characters.find(({ id }) => id === chosenId)?.id;
+  const roster = useCharacters(gameId) ?? [];
+  const characterId = roster.find(({ id }) => id === chosenId)?.id;
   const { items, more } = usePaged(['techs', gameId, search, characterId], ['techs'], (db, limit) =>
     findTechs(db, gameId, { search, characterId, limit }),
   );
+  // Counting reads the whole library, so it waits until the first page is on screen.
+  const counts = useLive(
+    ['techCounts', gameId],
+    ['techs'],
+    (db) => db.totalsBy('techs', 'characterId', { where: { gameId } }),
+    { enabled: !!items },
+  );
+  const characters = roster.filter(({ id }) => counts?.[id] || id === characterId);
   const hasTech = Object.keys(counts ?? {}).length > 0 || !!items?.length;
   const showAll = (): void => {
     setSearch('');
