@@ -7,8 +7,14 @@ import type { AppServices } from '../src/services/appServices';
 import { devPro } from './billing/devPro';
 import { DevTools } from './DevTools';
 import { devAccount } from './emulators/devAccount';
+import { copyingMediaStore } from './mediaStore';
 
-const services: AppServices = { ...devAccount(), openDatabase: openDeviceDatabase, pro: devPro };
+const services: AppServices = {
+  ...devAccount(),
+  openDatabase: openDeviceDatabase,
+  pro: devPro,
+  mediaStore: copyingMediaStore,
+};
 
 if (!finishSignInPopup()) {
   registerRootComponent(() => createElement(App, { services }, createElement(DevTools)));

@@ -18,7 +18,7 @@ export interface Account {
   entitlement: Entitlement | null;
   /** Call it straight from a tap. Null, after a toast, if it is cancelled or fails. */
   signIn(): Promise<AccountUser | null>;
-  /** Has the server check a receipt, or the known subscription, and then starts a sync. */
+  /** Has the server check a receipt, or the known subscription, and syncs if Pro changed. */
   verifyPurchase(receipt?: Receipt): Promise<Entitlement>;
 }
 
@@ -64,8 +64,9 @@ export function useAccount(): Account {
     signIn: useCallback(() => signInWithGoogle(services), [services]),
     verifyPurchase: useCallback(
       async (receipt) => {
+        const before = useSession.getState().entitlement;
         const entitlement = await checkEntitlement(services, receipt);
-        void restartSync(client);
+        if (receipt || (before && before.pro !== entitlement.pro)) void restartSync(client);
         return entitlement;
       },
       [services, client],

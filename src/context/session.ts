@@ -50,17 +50,25 @@ export async function cloudOf({ account }: AppServices): Promise<Cloud> {
   return loading;
 }
 
-/** Asks the server about Pro, with a new receipt or without, and remembers its answer. */
-export async function checkEntitlement(
-  services: AppServices,
-  receipt?: Receipt,
-): Promise<Entitlement> {
+async function askServer(services: AppServices, receipt?: Receipt): Promise<Entitlement> {
   const asked = useSession.getState().user?.uid;
   const answer = await (await cloudOf(services)).verifyPurchase(receipt);
   const { user, entitlement } = useSession.getState();
   const isLatest = answer.entitlement.checkedAt >= (entitlement?.checkedAt ?? 0);
   if (user && user.uid === asked && isLatest) useSession.setState(answer);
   return answer.entitlement;
+}
+
+const checksUnderWay = new Map<string | undefined, Promise<Entitlement>>();
+
+/** Asks the server about Pro and remembers its answer. Checks without a receipt share a request. */
+export function checkEntitlement(services: AppServices, receipt?: Receipt): Promise<Entitlement> {
+  if (receipt) return askServer(services, receipt);
+  const uid = useSession.getState().user?.uid;
+  const check =
+    checksUnderWay.get(uid) ?? askServer(services).finally(() => checksUnderWay.delete(uid));
+  checksUnderWay.set(uid, check);
+  return check;
 }
 
 /** Signs out. The workspace stays on the device. */

@@ -13,6 +13,7 @@ import { useServices } from '../../context/workspace';
 import type { AccountUser } from '../../services/account/cloud';
 import type { Transaction } from '../../services/database/transaction';
 import { eraseDevice, mergeInto } from '../../services/sync/owner';
+import { ExportBackupButton } from '../data/ExportBackupButton';
 import { useSyncSummary } from './useSyncSummary';
 
 /** Asks what to do with a workspace that belongs with another account, before any record moves. */
@@ -45,6 +46,7 @@ export function OtherAccountSheet({ user }: { user: AccountUser }): ReactElement
       {unsynced > 0 && (
         <Banner tone="bad" message={t('account.eraseUnsynced', { count: unsynced })} />
       )}
+      <ExportBackupButton />
       <Checkbox
         label={t('account.eraseSure')}
         value={step === 'sure'}

@@ -61,10 +61,7 @@ async function inPairs(
   const distinct = [...latest.values()];
   for (let from = 0; from < distinct.length; from += ENTRIES_PER_STEP) {
     const some = distinct.slice(from, from + ENTRIES_PER_STEP);
-    const found = await db.entries('id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(some.map(({ id }) => id)),
-    ]);
-    const stored = new Map(found.map((entry) => [entry.id, entry]));
+    const stored = await db.entriesById(some.map(({ id }) => id));
     await step(some.map((theirs) => ({ theirs, ours: stored.get(theirs.id) })));
     onProgress?.(from + some.length, distinct.length);
   }
