@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { Button } from '../src/components/Button';
@@ -6,10 +7,17 @@ import { Sheet } from '../src/components/Sheet';
 import { Text } from '../src/components/Text';
 import { useWrite } from '../src/context/actions';
 import { useStore } from '../src/context/workspace';
+import type { Transaction } from '../src/services/database/transaction';
 import { radius, space } from '../src/styles/theme';
 import { makeStyles } from '../src/styles/useTheme';
 import { BillingControls } from './billing/BillingControls';
-import { addSample } from './sample';
+import { addSample, type SampleIds } from './sample';
+
+/** The sample, with its replays linked to a drawn clip that the dev server serves. */
+function addPlayableSample(tx: Transaction): Promise<SampleIds> {
+  const { uri } = Asset.fromModule(require('./sample/replay.mp4'));
+  return addSample(tx, new URL(uri, globalThis.location?.href).href);
+}
 
 function DevMenu({ onClose }: { onClose: () => void }): ReactElement {
   const write = useWrite();
@@ -19,7 +27,7 @@ function DevMenu({ onClose }: { onClose: () => void }): ReactElement {
       <Button
         icon="flask-outline"
         label="Load the sample workspace"
-        onPress={() => write(addSample, { onDone: onClose })}
+        onPress={() => write(addPlayableSample, { onDone: onClose })}
       />
       <BillingControls />
     </Sheet>
@@ -35,7 +43,7 @@ export function DevTools(): ReactElement {
   useEffect(() => {
     const hitstop = {
       store,
-      loadSample: () => store.write(addSample),
+      loadSample: () => store.write(addPlayableSample),
       hideDevMenu: () => setHidden(true),
     };
     Object.assign(globalThis, { hitstop });

@@ -11,17 +11,17 @@ export type SampleIds = Record<'gameId' | 'kazuyaId' | 'paulId' | 'rivalId' | 'r
 
 const LOADED = 'sample';
 
-async function addTekken(tx: Transaction): Promise<SampleIds> {
+async function addTekken(tx: Transaction, videoUrl?: string): Promise<SampleIds> {
   const tekken = await setUpGame(
     tx,
     { name: 'Tekken 8', mainCharacter: 'Kazuya', notation: 'tekken', safeLimit: -9 },
     ['Paul', 'King', 'Jin', 'Dragunov', 'Xiaoyu', 'Reina', 'Bryan', 'Law'],
   );
   await addPunishes(tekken);
-  await addRanks(tekken, 'Kazuya');
   await addRanks(tekken, 'Reina');
+  await addRanks(tekken, 'Kazuya');
   const profile = await addPlayers(tekken);
-  const origin = await addReplays(tekken, profile);
+  const origin = await addReplays(tekken, profile, videoUrl);
   await addFocus(tekken, await addTekkenNotes(tekken, origin));
   await addPlan(tekken);
   await addQuiz(tekken);
@@ -46,11 +46,14 @@ async function addStreetFighter(tx: Transaction): Promise<void> {
   await addStreetFighterNotes(streetFighter);
 }
 
-/** Adds a made-up workspace with every record type, unless it is there already. */
-export async function addSample(tx: Transaction): Promise<SampleIds> {
+/**
+ * Adds a made-up workspace with every record type, unless it is there already.
+ * Without `videoUrl`, its replays are files that this device does not have.
+ */
+export async function addSample(tx: Transaction, videoUrl?: string): Promise<SampleIds> {
   const loaded = await tx.local<SampleIds>(LOADED);
   if (loaded && (await tx.get('games', loaded.gameId))) return loaded;
-  const ids = await addTekken(tx);
+  const ids = await addTekken(tx, videoUrl);
   await addStreetFighter(tx);
   await tx.setLocal(LOADED, ids);
   return ids;

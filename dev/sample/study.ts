@@ -5,11 +5,12 @@ import type { IdOf, Setting } from './setting';
 export async function addReplays(
   { tx, gameId, character }: Setting,
   profile: IdOf,
+  videoUrl?: string,
 ): Promise<Origin> {
   const video = {
     gameId,
-    source: 'localFile',
-    uri: 'replay.mp4',
+    source: videoUrl ? 'link' : 'localFile',
+    uri: videoUrl ?? 'replay.mp4',
     myCharacterId: character('Kazuya'),
   } as const;
   const against = (handle: string, opponent: string): object => ({

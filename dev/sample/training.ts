@@ -3,8 +3,8 @@ import { dayAgo, momentAgo, type IdOf, type Setting } from './setting';
 export async function addFocus({ tx, gameId, character }: Setting, tech: IdOf): Promise<void> {
   const hopkick = 'Launch the blocked hopkick';
   const items = [
-    { refType: 'tech', refId: tech(hopkick), text: hopkick },
-    { refType: 'matchup', refId: character('Paul'), text: 'Paul: stay out of range 2' },
+    { refType: 'tech', refId: tech(hopkick), refName: hopkick },
+    { refType: 'matchup', refId: character('Paul'), refName: 'Paul', text: 'stay out of range 2' },
     { refType: 'text', text: 'Stop pressing after plus frames' },
     { refType: 'text', text: 'Tech roll less often', done: true },
   ] as const;
