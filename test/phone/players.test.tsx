@@ -21,9 +21,9 @@ it('logs two ranks, reads the chart by touch and by screen reader, and shows the
   expect(chart).toHaveAccessibilityValue({ text: /Garyu, 150$/ });
 
   await tap('Home', 'tab');
-  expect(
-    await screen.findByRole('button', { name: /^Kazuya.*Garyu.*150.*\+50/ }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Garyu' })).toHaveTextContent(
+    'KazuyaGaryu150+50',
+  );
 });
 
 it('adds a rival and keeps their score', async () => {

@@ -5,15 +5,17 @@ import { ChipChoice, type Option } from '../../components/Chip';
 import { lazyPart } from '../../components/lazyPart';
 import { Page } from '../../components/Page';
 import { Sheet } from '../../components/Sheet';
+import { TwoColumns } from '../../components/TwoColumns';
 import { useCharacters, useMainCharacter } from '../../context/games';
 import type { Character } from '../../services/characters';
 import type { Game } from '../../services/games';
 import type { Profile } from '../../services/players';
+import { useIsWide } from '../../styles/useTheme';
+import { FocusCard } from '../focus/FocusCard';
 import { go } from '../navigate';
 import { Scoreboard, type Fighter } from '../players/Scoreboard';
 import { SetSheet } from '../players/SetSheet';
 import { useMains } from '../players/usePlayers';
-import { FocusCard } from '../focus/FocusCard';
 import { Screen } from '../shared/Screen';
 import { Habits, MatchupNotes, ReplayLessons } from './BriefNotes';
 import { MatchupQuiz } from './MatchupQuiz';
@@ -34,6 +36,7 @@ interface Props {
 /** Everything known about one opponent, for the minute before a set. Empty parts are left out. */
 export function Brief({ game, player, characterId }: Props): ReactElement {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const roster = useCharacters(game.id);
   const mains = useMains(game.id, player);
   const myMain = useMainCharacter(game);
@@ -57,29 +60,41 @@ export function Brief({ game, player, characterId }: Props): ReactElement {
   const match = { gameId: game.id, player, theirId: sides.theirs?.id, myId: sides.mine?.id };
   const { theirId, myId } = match;
 
+  const logButton = <Button label={t('brief.logThisSet')} onPress={() => setLogging(true)} />;
+  const essentials = (
+    <>
+      <Scoreboard player={player} mine={fighter('mine')} theirs={fighter('theirs')} />
+      {mains.length > 1 && (
+        <ChipChoice
+          options={mains.map(optionOf)}
+          value={theirId ?? ''}
+          onChange={(id) => pick('theirs', id)}
+        />
+      )}
+      <Habits match={match} />
+      {theirId && (
+        <StarredPunishes hideWhenEmpty game={game} opponentId={theirId} myCharacterId={myId} />
+      )}
+      {theirId && <MatchupQuiz gameId={game.id} opponentId={theirId} />}
+      {wide && logButton}
+    </>
+  );
+  const reminders = (
+    <>
+      {theirId && <MatchupNotes match={match} />}
+      <ReplayLessons match={match} />
+      <FocusCard brief game={game} />
+      {!wide && logButton}
+    </>
+  );
+
   return (
     <Screen
       title={t('brief.title')}
       actions={[{ icon: 'search', label: t('sections.Search'), onPress: () => go('Search') }]}
     >
-      <Page>
-        <Scoreboard player={player} mine={fighter('mine')} theirs={fighter('theirs')} />
-        {mains.length > 1 && (
-          <ChipChoice
-            options={mains.map(optionOf)}
-            value={theirId ?? ''}
-            onChange={(id) => pick('theirs', id)}
-          />
-        )}
-        <Habits match={match} />
-        {theirId && (
-          <StarredPunishes hideWhenEmpty game={game} opponentId={theirId} myCharacterId={myId} />
-        )}
-        {theirId && <MatchupQuiz gameId={game.id} opponentId={theirId} />}
-        {theirId && <MatchupNotes match={match} />}
-        <ReplayLessons match={match} />
-        <FocusCard brief game={game} />
-        <Button label={t('brief.logThisSet')} onPress={() => setLogging(true)} />
+      <Page fullWidth>
+        <TwoColumns first={essentials} second={reminders} />
       </Page>
       {picking && (
         <Sheet

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { RowCard } from '../../components/Card';
-import { Column } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
+import { TwoColumns } from '../../components/TwoColumns';
 import { useActiveGame } from '../../context/games';
 import type { Game } from '../../services/games';
-import { space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useTheme';
+import { MergeGamesOffer } from '../account/MergeGamesOffer';
+import { SyncPausedBanner } from '../account/SyncPausedBanner';
 import { FocusCard } from '../focus/FocusCard';
 import { go } from '../navigate';
 import { Screen } from '../shared/Screen';
@@ -22,29 +21,32 @@ import { RankCard } from './RankCard';
 
 function Cards({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
-  const wide = useIsWide();
   return (
-    <Column style={wide && styles.sideBySide}>
-      <Column grow={wide}>
-        <RankCard game={game} />
-        <FocusCard game={game} />
-        <NextReplayCard game={game} />
-      </Column>
-      <Column grow={wide}>
-        <TodayCard game={game} />
-        <RowCard>
-          <Row
-            icon="clipboard-outline"
-            tone="good"
-            overline={t('home.beforeYouPlay')}
-            title={t('brief.title')}
-            onPress={() => go('Brief')}
-          />
-        </RowCard>
-        <DueCard game={game} />
-        <FirstSteps gameId={game.id} />
-      </Column>
-    </Column>
+    <TwoColumns
+      first={
+        <>
+          <RankCard game={game} />
+          <FocusCard game={game} />
+          <NextReplayCard game={game} />
+        </>
+      }
+      second={
+        <>
+          <TodayCard game={game} />
+          <RowCard>
+            <Row
+              icon="clipboard-outline"
+              tone="good"
+              overline={t('home.beforeYouPlay')}
+              title={t('brief.title')}
+              onPress={() => go('Brief')}
+            />
+          </RowCard>
+          <DueCard game={game} />
+          <FirstSteps gameId={game.id} />
+        </>
+      }
+    />
   );
 }
 
@@ -59,6 +61,8 @@ export function HomeScreen(): ReactElement {
       actions={[{ icon: 'search', label: t('sections.Search'), onPress: () => go('Search') }]}
     >
       <Page fullWidth>
+        <SyncPausedBanner dismissible />
+        <MergeGamesOffer />
         {game === null && <FirstGamePrompt />}
         {game && <GameChips activeId={game.id} />}
         {game && <Cards key={game.id} game={game} />}
@@ -66,7 +70,3 @@ export function HomeScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', gap: space.lg, maxWidth: 1200 },
-});

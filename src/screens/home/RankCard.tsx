@@ -13,6 +13,7 @@ import type { RankStep } from '../../domain/ranks';
 import { currentRanks, rankTrend, type GameRank } from '../../services/currentRank';
 import type { Game } from '../../services/games';
 import { space } from '../../styles/theme';
+import { useIsWide } from '../../styles/useTheme';
 import { go } from '../navigate';
 import { ChangeBadge } from '../progress/ChangeBadge';
 import { Sparkline } from './Sparkline';
@@ -26,6 +27,7 @@ function Standing({ current, trend }: { current: RankStep; trend: RankStep[] }):
   const { t } = useTranslation();
   const format = useFormat();
   const { width } = useWindowDimensions();
+  const sparklineWidth = useIsWide() ? Math.min(240, width / 7) : Math.min(140, width - 230);
   const values = trend.flatMap(({ points }) => points ?? []);
   return (
     <RowButton onPress={() => openProgress(current.gameId)}>
@@ -39,7 +41,7 @@ function Standing({ current, trend }: { current: RankStep; trend: RankStep[] }):
           <ChangeBadge change={current.change} />
         </Inline>
       </Column>
-      {values.length > 1 && <Sparkline values={values} width={Math.min(140, width / 3)} />}
+      {values.length > 1 && <Sparkline values={values} width={sparklineWidth} />}
     </RowButton>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Inline } from '../../components/Layout';
@@ -12,7 +12,8 @@ import { withRecords, type Profile } from '../../services/players';
 import { radius, space } from '../../styles/theme';
 import { SetBadge } from './SetBadge';
 
-const RECENT_SETS = 5;
+/** On the smallest phones the names need the room that the figures would take. */
+const useIsCramped = (): boolean => useWindowDimensions().width < 375;
 
 export interface Fighter {
   character?: string | null;
@@ -51,9 +52,10 @@ function Tally({ rival }: { rival: Profile }): ReactElement | null {
     useLive(['rivalRecord', rival], ['rivalSets'], (db) => withRecords(db, [rival]), {
       keepPrevious: true,
     }) ?? [];
+  const cramped = useIsCramped();
   if (!player) return null;
   const { wins, losses } = player.record;
-  const size = `${wins}${losses}`.length <= 3 && styles.large;
+  const size = !cramped && `${wins}${losses}`.length <= 3 && styles.large;
   return (
     <View
       accessible
@@ -74,7 +76,8 @@ function Tally({ rival }: { rival: Profile }): ReactElement | null {
 
 function RecentForm({ profileId }: { profileId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const sets = useList('rivalSets', { where: { profileId }, descending: true, limit: RECENT_SETS });
+  const limit = useIsCramped() ? 4 : 5;
+  const sets = useList('rivalSets', { where: { profileId }, descending: true, limit });
   if (!sets?.length) return null;
   return (
     <Inline wrap gap={6} role="group" aria-label={t('rivalry.form')} style={styles.centered}>

@@ -17,7 +17,6 @@ import { RankChart } from './RankChart';
 const SPANS = {
   recent: () => ({ limit: 50 }),
   month: (today) => lastDays(30, today),
-  quarter: (today) => lastDays(90, today),
   year: (today) => lastDays(365, today),
   all: () => ({}),
 } satisfies Record<string, (today: string) => Span>;

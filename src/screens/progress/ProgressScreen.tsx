@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { ChipChoice } from '../../components/Chip';
 import { Column } from '../../components/Layout';
+import { Page } from '../../components/Page';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -44,6 +45,15 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
     if (entry.character !== filter) setFilter(undefined);
     showToast(t('progress.logged'));
   };
+  const form = (
+    <RankLogCard
+      gameId={game.id}
+      standings={standings}
+      character={(model ? model.character : game.mainCharacter) ?? ''}
+      roomy={roomy}
+      onSaved={onSaved}
+    />
+  );
   const header = (
     <>
       {latest.length > 1 && (
@@ -59,42 +69,37 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
           onChange={setFilter}
         />
       )}
-      <Column style={roomy && styles.sideBySide}>
-        <Column grow={roomy}>
-          <RankStats ladder={ladder} />
-          <ChartCard ladder={ladder} hasEntries={!!lastLogged} />
-        </Column>
-        <View style={roomy && styles.form}>
-          <RankLogCard
-            gameId={game.id}
-            standings={standings}
-            character={(model ? model.character : game.mainCharacter) ?? ''}
-            roomy={roomy}
-            onSaved={onSaved}
-          />
-        </View>
-      </Column>
+      <RankStats ladder={ladder} />
+      <ChartCard ladder={ladder} hasEntries={!!lastLogged} />
+      {!roomy && form}
       {lastLogged && <SectionHeader title={t('progress.history')} />}
     </>
   );
 
   return (
-    <>
-      <CardList
-        fullWidth
-        header={header}
-        items={history.items}
-        initialNumToRender={5}
-        onEndReached={history.more}
-        renderRow={(step) => (
-          <Touchable style={styles.row} onPress={() => setEditingId(step.id)}>
-            <StepSummary step={step} />
-            {!!step.note && <Text variant="small">{step.note}</Text>}
-          </Touchable>
-        )}
-      />
+    <View style={styles.panes}>
+      <Column grow>
+        <CardList
+          fullWidth
+          header={header}
+          items={history.items}
+          initialNumToRender={5}
+          onEndReached={history.more}
+          renderRow={(step) => (
+            <Touchable style={styles.row} onPress={() => setEditingId(step.id)}>
+              <StepSummary step={step} />
+              {!!step.note && <Text variant="small">{step.note}</Text>}
+            </Touchable>
+          )}
+        />
+      </Column>
+      {roomy && (
+        <View style={styles.form}>
+          <Page>{form}</Page>
+        </View>
+      )}
       {editing && <RankSheet entry={editing} onClose={() => setEditingId(undefined)} />}
-    </>
+    </View>
   );
 }
 
@@ -118,7 +123,7 @@ export function ProgressScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', gap: space.md },
-  form: { width: size.listPane },
+  panes: { flex: 1, flexDirection: 'row' },
+  form: { width: size.listPane + space.lg },
   row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10, outlineOffset: -2 },
 });

@@ -34,12 +34,16 @@ export function RankLogCard({ gameId, standings, character, roomy, onSaved }: Pr
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [unfolded, setUnfolded] = useState(roomy || !standings.lastLogged);
+  const { lastLogged } = standings;
+  const [unfolded, setUnfolded] = useState(roomy || !lastLogged);
   const form = useRankForm({
     gameId,
     initial: { points: '', character, date: today, note: '' },
     labelFor: (name) => usualLabel(standings, name),
-    onSaved,
+    onSaved: (entry) => {
+      if (!lastLogged) setUnfolded(roomy);
+      onSaved(entry);
+    },
   });
   const open = unfolded || DETAILS.some((name) => form.field(name).error);
   const { date } = form.values;
