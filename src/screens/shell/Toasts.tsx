@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { ToastCard, type ToastContent } from '../../components/ToastCard';
 import { useChrome } from '../../context/chrome';
@@ -11,12 +12,18 @@ const config: ToastConfig = {
 export function Toasts(): ReactElement {
   const covered = useChrome((chrome) => chrome.tabBarHeight + chrome.floatingHeight);
   return (
-    <Toast
-      type="card"
-      config={config}
-      position="bottom"
-      bottomOffset={covered + space.md}
-      swipeable={false}
-    />
+    <View style={[styles.area, { bottom: covered }]}>
+      <Toast
+        type="card"
+        config={config}
+        position="bottom"
+        bottomOffset={space.md}
+        swipeable={false}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});
