@@ -14,6 +14,7 @@ import { GameSheet } from '../games/GameSheet';
 import { go } from '../navigate';
 import { Screen } from '../shared/Screen';
 import { CharacterPicker } from './CharacterPicker';
+import { importAction } from './importAction';
 import { MoveSheet } from './MoveSheet';
 import { MoveTable } from './table/MoveTable';
 import { useExport } from './useExport';
@@ -43,11 +44,7 @@ export function CharacterFrames({ game, character, cast }: Props): ReactElement 
           onPress: () => write((tx) => tx.restoreMany('moveRows', ids)),
         }),
     });
-  const importing: Action = {
-    label: t('frameImport.title'),
-    icon: 'download-outline',
-    onPress: () => go('FrameImport', { characterId: character.id }),
-  };
+  const importing = importAction(t, character.id);
   const menu: Action[] = [
     {
       label: t('frames.changeLimit'),

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
@@ -10,6 +10,7 @@ import type { Game } from '../../services/games';
 import { useIsWide } from '../../styles/useTheme';
 import { go } from '../navigate';
 import { CharacterRow } from './CharacterRow';
+import { importAction } from './importAction';
 import { ImportNotices } from './ImportNotices';
 
 const SEARCH_FROM = 8;
@@ -35,21 +36,13 @@ export function CharacterList({ game, cast, openId, onAddMove, onExport }: Props
   const [query, setQuery] = useState('');
   const wanted = fold(query);
   const found = wanted ? cast?.filter(({ name }) => fold(name).includes(wanted)) : cast;
-  const importing: ButtonProps = {
-    label: t('frameImport.title'),
-    icon: 'download-outline',
-    onPress: () => go('FrameImport'),
-  };
 
   const header = cast && (
     <>
       {!besideTable && <ImportNotices game={game} />}
-      {!besideTable &&
-        (onExport ? (
-          <Button {...importing} />
-        ) : (
-          <EmptyState icon="grid-outline" message={t('frames.empty')} action={importing} />
-        ))}
+      {!besideTable && !onExport && (
+        <EmptyState icon="grid-outline" message={t('frames.empty')} action={importAction(t)} />
+      )}
       {cast.length >= SEARCH_FROM && (
         <SearchField
           label={t('frames.findCharacter')}

@@ -4,12 +4,14 @@ import { useCharacters } from '../../context/games';
 import { useLive } from '../../context/live';
 import { findCharacter, type Character } from '../../services/characters';
 import type { Game } from '../../services/games';
+import { useIsWide } from '../../styles/useTheme';
 import { go, useParams } from '../navigate';
 import { SplitScreen } from '../shared/SplitScreen';
 import { WithGame } from '../shared/WithGame';
 import { WithRecord } from '../shared/WithRecord';
 import { CharacterFrames } from './CharacterFrames';
 import { CharacterList, type CastMember } from './CharacterList';
+import { importAction } from './importAction';
 import { MoveSheet } from './MoveSheet';
 import { useExport } from './useExport';
 
@@ -38,6 +40,7 @@ function GameFrames({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
   const { id } = useParams<'Frames'>();
   const cast = useCast(game);
+  const wide = useIsWide();
   const exportCsv = useExport();
   const [adding, setAdding] = useState(false);
   const first = cast?.find(({ moveCount }) => moveCount > 0);
@@ -62,6 +65,7 @@ function GameFrames({ game }: { game: Game }): ReactElement {
   return (
     <SplitScreen
       title={t('sections.Frames')}
+      actions={first && !wide ? [importAction(t)] : []}
       listWidth={LIST_WIDTH}
       detail={id ? pane : null}
       placeholder={pane}

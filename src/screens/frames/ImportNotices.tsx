@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
 import { Inline } from '../../components/Layout';
@@ -14,6 +15,7 @@ import {
   type SkippedRow,
 } from '../../services/frames/importReport';
 import type { Game } from '../../services/games';
+import { space } from '../../styles/theme';
 import { SkippedRows } from './SkippedRows';
 
 /** What the last import left for the player to answer. Each notice stays until they do. */
@@ -36,7 +38,7 @@ export function ImportNotices({ game }: { game: Game }): ReactElement {
             current: signed(game.safeLimit),
           })}
         >
-          <Inline wrap>
+          <Inline wrap style={styles.answers}>
             <Button
               compact
               kind="plain"
@@ -64,3 +66,5 @@ export function ImportNotices({ game }: { game: Game }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ answers: { flexShrink: 1, paddingVertical: space.xs } });

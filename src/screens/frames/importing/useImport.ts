@@ -15,7 +15,7 @@ import { importMoves, undoImport, type Receipt } from '../../../services/frames/
 import { previewPatch, type Patch } from '../../../services/frames/patchDay';
 import { readFiles, type ReadFiles } from '../../../services/frames/readFiles';
 import type { Game } from '../../../services/games';
-import { go, goBack } from '../../navigate';
+import { go, goBack, navigationRef } from '../../navigate';
 import { useProgress } from './ImportProgress';
 
 export interface Importer {
@@ -75,7 +75,11 @@ export function useImport(game: Game, characterId: string | undefined): Importer
       label: t('common.undo'),
       onPress: () =>
         write((tx) => undoImport(tx, receipt), {
-          onDone: () => showToast(t('frameImport.undone')),
+          onDone: () => {
+            showToast(t('frameImport.undone'));
+            const shown: { id?: string } = navigationRef.getCurrentRoute()?.params ?? {};
+            if (receipt.addedCharacterIds.some((id) => id === shown.id)) goBack();
+          },
         }),
     });
     if (!navigation.isFocused()) return;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { FrameBadge } from '../../../components/FrameBadge';
 import { Text } from '../../../components/Text';
 import { frameText, type Frames } from '../../../domain/frames/move';
@@ -24,20 +24,19 @@ interface Props {
   move: Named & Frames;
   safeLimit: number;
   stacked: boolean;
+  /** Follows the name on the line under the figures. */
+  notes?: string;
+  /** Further cells. */
+  children?: ReactNode;
 }
 
-/** The input and the three frame cells, as they were written. */
-export function MoveCells({ move, safeLimit, stacked }: Props): ReactElement {
+/** The input and the three frame cells as they were written, over the move's name. */
+export function MoveCells({ move, safeLimit, stacked, notes, children }: Props): ReactElement {
   return (
     <>
-      <View style={stacked ? columnStyles.wholeLine : columnStyles.input}>
-        <Text variant="mono">{move.input}</Text>
-        {!!move.name && (
-          <Text variant="small" tone="muted">
-            {move.name}
-          </Text>
-        )}
-      </View>
+      <Text variant="mono" style={stacked ? columnStyles.wholeLine : columnStyles.input}>
+        {move.input}
+      </Text>
       <Text variant="monoSmall" style={columnStyles.startup}>
         {frameText(move, 'startup')}
       </Text>
@@ -47,6 +46,22 @@ export function MoveCells({ move, safeLimit, stacked }: Props): ReactElement {
       <Text variant="monoSmall" style={columnStyles.onHit}>
         {frameText(move, 'onHit')}
       </Text>
+      {children}
+      {!!(move.name || notes) && (
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={notes ? 1 : undefined}
+          style={columnStyles.wholeLine}
+        >
+          {move.name}
+          {!!notes && (
+            <NativeText style={styles.notes}>{move.name ? ` · ${notes}` : notes}</NativeText>
+          )}
+        </Text>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ notes: { fontWeight: '400' } });

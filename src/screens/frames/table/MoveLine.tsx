@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Move } from '../../../domain/frames/move';
-import { radius, space } from '../../../styles/theme';
+import { radius } from '../../../styles/theme';
 import { makeStyles } from '../../../styles/useTheme';
 import { go } from '../../navigate';
 import { columnStyles, type TableLayout } from './columnStyles';
@@ -39,32 +38,23 @@ export const MoveLine = memo(function MoveLine({
       style={[columnStyles.line, styles.row, last && styles.last]}
       onPress={() => go('Move', { id: move.id })}
     >
-      <MoveCells move={move} safeLimit={safeLimit} stacked={layout === 'stacked'} />
-      {layout === 'roomy' &&
-        (['hitLevel', 'damage'] as const).map((column) => (
-          <Text
-            key={column}
-            variant="small"
-            tone="muted"
-            numberOfLines={2}
-            style={columnStyles[column]}
-          >
-            {move[column]}
-          </Text>
-        ))}
-      {!!(move.notes || move.myNotes) && (
-        <View style={columnStyles.wholeLine}>
-          {!!move.notes && (
-            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.notes}>
-              {oneLine(move.notes)}
+      <MoveCells
+        move={move}
+        safeLimit={safeLimit}
+        stacked={layout === 'stacked'}
+        notes={oneLine(move.notes)}
+      >
+        {layout === 'roomy' &&
+          (['hitLevel', 'damage'] as const).map((column) => (
+            <Text key={column} variant="small" numberOfLines={2} style={columnStyles[column]}>
+              {move[column]}
             </Text>
-          )}
-          {!!move.myNotes && (
-            <Text variant="label" tone="orange" numberOfLines={2}>
-              {oneLine(move.myNotes)}
-            </Text>
-          )}
-        </View>
+          ))}
+      </MoveCells>
+      {!!move.myNotes && (
+        <Text variant="label" tone="orange" numberOfLines={2} style={columnStyles.wholeLine}>
+          {oneLine(move.myNotes)}
+        </Text>
       )}
     </Touchable>
   );
@@ -72,7 +62,7 @@ export const MoveLine = memo(function MoveLine({
 
 const useStyles = makeStyles((theme) => ({
   row: {
-    rowGap: space.xs,
+    rowGap: 2,
     alignContent: 'center',
     paddingVertical: 10,
     borderTopWidth: 1,
@@ -85,5 +75,4 @@ const useStyles = makeStyles((theme) => ({
     borderBottomRightRadius: radius.md,
     boxShadow: theme.shadow,
   },
-  notes: { fontWeight: '400' },
 }));
