@@ -174,11 +174,11 @@ test('an exported table comes back after its moves are deleted', async ({ page }
   await expect(rows(page)).toHaveCount(1);
   await button(page, 'More').click();
   const file = await download(page, 'Export as CSV');
-  expect(String(file.buffer)).toContain("f+4,,'+4c,,,Kazuya,,,,'=1+1");
+  expect(file).toContain("f+4,,'+4c,,,Kazuya,,,,'=1+1");
 
   await button(page, 'More').click();
   await button(page, 'Delete all moves').click();
   await expect(shown(page, 'Kazuya has no moves yet.')).toBeVisible();
-  await choose(page, file);
+  await choose(page, csv('Kazuya.csv', file));
   await expect(rows(page)).toHaveText([/^f\+4.?\+4c=1\+1$/u]);
 });

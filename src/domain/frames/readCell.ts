@@ -40,6 +40,9 @@ function readAdvantage(text: string): number | undefined {
 
 /** The number in a frame cell as players write it, or null where it has no single honest one. */
 export function readCell(column: FrameColumn, cell: string): number | null {
+  const simple = (column === 'startup' ? /^i?(\d{1,3})$/ : /^([+-]?\d{1,3})[a-d]?$/).exec(cell);
+  if (simple) return Number(simple[1]) || 0;
+  if (cell === '') return null;
   const text = column === 'startup' ? plain(cell) : plain(cell).replace(KNOCKDOWN, '');
   if (NOT_FRAMES.test(text) || DATE.test(text)) return null;
   const frames = column === 'startup' ? readStartup(text) : readAdvantage(text);

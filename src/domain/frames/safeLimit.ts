@@ -7,14 +7,17 @@ const SLOWEST_JAB = 20;
 const ONE_BUTTON =
   /^([ns]?[1-4]|([25cfn]|st?|cr|(stand|crouch)(ing)?|立ち?|しゃがみ|屈)?(([lmh弱中強]|light|medium|heavy)?([pk]|punch|kick)|[a-dlmhs]|jab))$/;
 
-function jabOf(moves: readonly DescribedMove[], notation: NotationStyle): number {
-  return moves
-    .filter(
+function jabOf(moves: readonly DescribedMove[], notation: NotationStyle): number | null {
+  const jab = moves
+    .filter(({ startup }) => !!startup && startup <= SLOWEST_JAB)
+    .sort((a, b) => Number(a.startup) - Number(b.startup))
+    .find(
       (move) =>
-        !!move.startup && move.startup <= SLOWEST_JAB && ONE_BUTTON.test(inputKey(move.input)),
-    )
-    .filter((move) => needsOf(move, notation) === 'nothing' && kindOf(move) === 'strike')
-    .reduce((fastest, move) => Math.min(fastest, move.startup ?? Infinity), Infinity);
+        ONE_BUTTON.test(inputKey(move.input)) &&
+        needsOf(move, notation) === 'nothing' &&
+        kindOf(move) === 'strike',
+    );
+  return jab?.startup ?? null;
 }
 
 /** The startup that most of these characters' fastest plain attacks have; of a tie, the faster. */
@@ -23,7 +26,7 @@ export function usualJab(
   notation: NotationStyle,
 ): number | null {
   const counts = new Map<number, number>();
-  for (const jab of tables.map((moves) => jabOf(moves, notation)).filter(Number.isFinite)) {
+  for (const jab of tables.flatMap((moves) => jabOf(moves, notation) ?? [])) {
     counts.set(jab, (counts.get(jab) ?? 0) + 1);
   }
   return [...counts].sort((a, b) => b[1] - a[1] || a[0] - b[0])[0]?.[0] ?? null;

@@ -84,6 +84,7 @@ function matchByValues(samples: readonly string[][]): Columns {
 export function proposeColumns(sheet: Sheet): Columns {
   const samples = samplesOf(sheet);
   const named = matchByHeading(sheet.header, samples);
+  if (isComplete(named)) return named;
   const guessed = matchByValues(samples);
   const missing: Role[] = [
     ...(namesMoves(named) ? [] : ['input' as const]),

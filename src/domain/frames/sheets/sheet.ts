@@ -8,7 +8,7 @@ const MOST_ROWS = 50_000;
 const MOST_COLUMNS = 500;
 const DELIMITERS = ['\t', ';', '|', ','];
 /** The header is looked for among this many rows, within this many characters. */
-const OPENING = { rows: 30, characters: 30_000 };
+const OPENING = { rows: 30, characters: 6000 };
 
 export interface SheetRow {
   /** The line of the file that the row starts on. */
@@ -54,12 +54,11 @@ export function usualWidth(rows: readonly (readonly string[])[]): { width: numbe
 function delimiterOf(text: string): string | undefined {
   const opening = text.trimStart().slice(0, OPENING.characters);
   const trials = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(opening, {
+    const rows = Papa.parse<string[]>(opening, {
       delimiter,
       newline: '\n',
-      skipEmptyLines: 'greedy',
-    });
-    const rows = data.slice(0, OPENING.rows);
+      preview: OPENING.rows,
+    }).data;
     return {
       delimiter,
       headings: findNamedHeader(rows)?.headings ?? 0,
@@ -101,7 +100,10 @@ function findNamedHeader(
   rows: readonly (readonly string[])[],
 ): { at: number; headings: number } | undefined {
   return rows
-    .map((cells, at) => ({ at, headings: cells.some(isFigure) ? 0 : countHeadings(cells) }))
+    .map((cells, at) => ({
+      at,
+      headings: cells.length < 2 || cells.some(isFigure) ? 0 : countHeadings(cells),
+    }))
     .filter(({ headings }) => headings > 1)
     .sort((a, b) => b.headings - a.headings)[0];
 }
