@@ -3,7 +3,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { getRandomValues } from 'expo-crypto';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import type { AppServices } from '../services/appServices';
 import { Store } from '../services/database/store';
 import { speak } from '../services/language';
@@ -16,6 +16,7 @@ type Startup =
   | { phase: 'failed'; error: unknown }
   | { phase: 'ready'; workspace: Workspace };
 
+// Version 7 ids rise with time, so new rows land together in each index.
 const newId = (): string => uuid({ random: getRandomValues(new Uint8Array(16)) });
 
 async function prepareText(): Promise<void> {

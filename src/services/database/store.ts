@@ -7,6 +7,14 @@ import { Turns } from './turns';
 
 type Listener = (changed: ReadonlySet<Topic>) => void;
 
+// Each file access is costly in a browser, hence large pages and room for 64 MB of them.
+// Secure delete keeps erased text from lingering in the file's free space.
+const SETTINGS = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -65536;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA secure_delete = ON;`;
+
 /** The workspace on this device. Read it directly; change it inside `write`. */
 export class Store extends Reader {
   /** Milliseconds to add to this device's clock to get the server's. */
@@ -23,9 +31,8 @@ export class Store extends Reader {
   }
 
   static async open(driver: SqlDriver, device: Stamps): Promise<Store> {
+    await driver.exec(SETTINGS);
     await migrate(driver);
-    // Erased text must not linger in the file's free pages.
-    await driver.exec('PRAGMA secure_delete = ON');
     return new Store(driver, device, new Turns());
   }
 
