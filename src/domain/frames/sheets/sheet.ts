@@ -6,6 +6,8 @@ import { countHeadings, headerKind, type HeaderKind } from './headings';
 const MOST_MEGABYTES = 20;
 const MOST_ROWS = 50_000;
 const MOST_COLUMNS = 500;
+/** A spreadsheet can save every one of its empty rows. Only lines past these count as rows. */
+const SPARE_LINES = 2 ** 20;
 const DELIMITERS = ['\t', ';', '|', ','];
 /** The header is looked for among this many rows, within this many characters. */
 const OPENING = { rows: 30, characters: 6000 };
@@ -85,7 +87,7 @@ function splitRows(text: string): SheetRow[] {
         throw new Refusal('frameImport.refused.tooManyColumns', { line, limit: MOST_COLUMNS });
       const cells = data.map((cell) => unguard(cell.trim()));
       if (!cells.every(isBlank)) rows.push({ line, cells });
-      checkRowCount(rows.length - OPENING.rows);
+      checkRowCount(Math.max(rows.length - OPENING.rows, line - SPARE_LINES));
       line += text.slice(from, meta.cursor).split('\n').length - 1;
       from = meta.cursor;
     },

@@ -24,7 +24,7 @@ import type { Importer } from './useImport';
 /** The preview: match the columns, say whose moves they are, and untick what is not a move. */
 export function MatchStep({ game, importer }: { game: Game; importer: Importer }): ReactElement {
   const { t } = useTranslation();
-  const stacked = useTableLayout() === 'stacked';
+  const layout = useTableLayout();
   const { sources, revise } = importer;
   const rows = sources.flatMap((source, at) =>
     source.moves.map((move) => ({
@@ -83,7 +83,7 @@ export function MatchStep({ game, importer }: { game: Game; importer: Importer }
           {t('frameImport.ticked', { ticked: ticked.length, total: rows.length })}
         </Text>
       </SectionHeader>
-      <PreviewHead stacked={stacked} />
+      <PreviewHead layout={layout} />
     </>
   );
 
@@ -98,7 +98,7 @@ export function MatchStep({ game, importer }: { game: Game; importer: Importer }
             move={row.move}
             heading={row.owner === rows[at - 1]?.owner ? undefined : row.owner}
             safeLimit={game.safeLimit}
-            stacked={stacked}
+            layout={layout}
             ticked={!row.source.unticked.has(row.move.line)}
             onToggle={() => toggle([row])}
           />

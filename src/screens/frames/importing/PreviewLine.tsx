@@ -9,21 +9,23 @@ import { FRAME_COLUMNS } from '../../../domain/frames/move';
 import { readFrames } from '../../../domain/frames/readCell';
 import type { SheetMove } from '../../../domain/frames/sheets/readMoves';
 import { space } from '../../../styles/theme';
-import { columnStyles } from '../table/columnStyles';
+import { columnStyles, type TableLayout } from '../table/columnStyles';
 import { describeMove, MoveCells } from '../table/MoveCells';
 
 const NO_FRAMES = readFrames({ startup: '', onBlock: '', onHit: '' });
 const BOX = 24;
 
-export function PreviewHead({ stacked }: { stacked: boolean }): ReactElement {
+export function PreviewHead({ layout }: { layout: TableLayout }): ReactElement {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={[columnStyles.line, styles.head]}>
-      {(stacked ? FRAME_COLUMNS : (['input', ...FRAME_COLUMNS] as const)).map((column) => (
-        <Text key={column} variant="caption" tone="muted" style={columnStyles[column]}>
-          {t(`frames.columns.${column}`)}
-        </Text>
-      ))}
+      {(layout === 'stacked' ? FRAME_COLUMNS : (['input', ...FRAME_COLUMNS] as const)).map(
+        (column) => (
+          <Text key={column} variant="caption" tone="muted" style={columnStyles[column]}>
+            {t(`frames.columns.${column}`)}
+          </Text>
+        ),
+      )}
     </View>
   );
 }
@@ -33,7 +35,7 @@ interface Props {
   /** Whose moves begin at this row. */
   heading?: string;
   safeLimit: number;
-  stacked: boolean;
+  layout: TableLayout;
   ticked: boolean;
   onToggle: () => void;
 }
@@ -43,7 +45,7 @@ export function PreviewLine({
   move,
   heading,
   safeLimit,
-  stacked,
+  layout,
   ticked,
   onToggle,
 }: Props): ReactElement {
@@ -70,7 +72,7 @@ export function PreviewLine({
             tone={ticked ? 'cyan' : 'muted'}
           />
           <View style={[columnStyles.line, styles.cells]}>
-            <MoveCells move={fields} safeLimit={safeLimit} stacked={stacked} />
+            <MoveCells move={fields} safeLimit={safeLimit} layout={layout} />
           </View>
         </Inline>
       </Touchable>

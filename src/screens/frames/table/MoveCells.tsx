@@ -6,7 +6,10 @@ import { Text } from '../../../components/Text';
 import { frameText, type Frames } from '../../../domain/frames/move';
 import type { Named } from '../../../domain/frames/moveKey';
 import { safetyOf } from '../../../domain/frames/safety';
-import { columnStyles } from './columnStyles';
+import { columnStyles, type TableLayout } from './columnStyles';
+
+/** A longer input would break in the middle on a phone, so it gets a line of its own. */
+const LONG_INPUT = 9;
 
 /** A row as one sentence, since a screen reader has no column headings to go by. */
 export function describeMove(t: TFunction, move: Named & Frames, safeLimit: number): string {
@@ -23,7 +26,7 @@ export function describeMove(t: TFunction, move: Named & Frames, safeLimit: numb
 interface Props {
   move: Named & Frames;
   safeLimit: number;
-  stacked: boolean;
+  layout: TableLayout;
   /** Follows the name on the line under the figures. */
   notes?: string;
   /** Further cells. */
@@ -31,12 +34,14 @@ interface Props {
 }
 
 /** The input and the three frame cells as they were written, over the move's name. */
-export function MoveCells({ move, safeLimit, stacked, notes, children }: Props): ReactElement {
+export function MoveCells({ move, safeLimit, layout, notes, children }: Props): ReactElement {
+  const ownLine = layout === 'stacked' || (layout === 'usual' && move.input.length > LONG_INPUT);
   return (
     <>
-      <Text variant="mono" style={stacked ? columnStyles.wholeLine : columnStyles.input}>
+      <Text variant="mono" style={ownLine ? columnStyles.wholeLine : columnStyles.input}>
         {move.input}
       </Text>
+      {ownLine && layout === 'usual' && <View style={columnStyles.input} />}
       <Text variant="monoSmall" style={columnStyles.startup}>
         {frameText(move, 'startup')}
       </Text>

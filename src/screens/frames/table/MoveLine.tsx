@@ -38,12 +38,7 @@ export const MoveLine = memo(function MoveLine({
       style={[columnStyles.line, styles.row, last && styles.last]}
       onPress={() => go('Move', { id: move.id })}
     >
-      <MoveCells
-        move={move}
-        safeLimit={safeLimit}
-        stacked={layout === 'stacked'}
-        notes={oneLine(move.notes)}
-      >
+      <MoveCells move={move} safeLimit={safeLimit} layout={layout} notes={oneLine(move.notes)}>
         {layout === 'roomy' &&
           (['hitLevel', 'damage'] as const).map((column) => (
             <Text key={column} variant="small" numberOfLines={2} style={columnStyles[column]}>

@@ -13,6 +13,8 @@ export function useTableLayout(): TableLayout {
   return width / fontScale < ROOMY_FROM ? 'usual' : 'roomy';
 }
 
+const share = (flex: number): { flex: number; minWidth: number } => ({ flex, minWidth: 0 });
+
 /** The widths that a table's head and its rows share. */
 export const columnStyles = StyleSheet.create({
   line: {
@@ -23,10 +25,10 @@ export const columnStyles = StyleSheet.create({
     paddingHorizontal: space.gap,
   },
   wholeLine: { width: '100%' },
-  input: { flex: 10 },
-  startup: { flex: 7 },
-  onBlock: { flex: 8 },
-  onHit: { flex: 5.5 },
-  hitLevel: { flex: 6 },
-  damage: { flex: 7 },
+  input: share(10),
+  startup: share(7),
+  onBlock: share(8),
+  onHit: share(6),
+  hitLevel: share(6),
+  damage: share(7),
 });
