@@ -11,7 +11,6 @@ import type { Character } from '../../services/characters';
 import { clearTable } from '../../services/frames/tables';
 import type { Game } from '../../services/games';
 import { GameSheet } from '../games/GameSheet';
-import { go } from '../navigate';
 import { Screen } from '../shared/Screen';
 import { CharacterPicker } from './CharacterPicker';
 import { importAction } from './importAction';

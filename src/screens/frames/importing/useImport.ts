@@ -77,7 +77,7 @@ export function useImport(game: Game, characterId: string | undefined): Importer
         write((tx) => undoImport(tx, receipt), {
           onDone: () => {
             showToast(t('frameImport.undone'));
-            const shown: { id?: string } = navigationRef.getCurrentRoute()?.params ?? {};
+            const shown = (navigationRef.getCurrentRoute()?.params ?? {}) as { id?: string };
             if (receipt.addedCharacterIds.some((id) => id === shown.id)) goBack();
           },
         }),
