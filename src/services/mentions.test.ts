@@ -33,3 +33,18 @@ it('counts bare digits only in backticks', async () => {
     { record: { body: 'duck `1,2`' } },
   ]);
 });
+
+it('reaches a mention under thousands of later records, and stops at a limit', async () => {
+  const { store, game, Paul } = await storeWithFrames();
+  const bodies = ['Launch qcf+2', ...Array(6000).fill('Blocked uf+4')];
+  const note = { gameId: game.id, opponentCharacterId: Paul.id };
+  await store.write((tx) =>
+    tx.createMany(
+      'matchupNotes',
+      bodies.map((body) => ({ ...note, body })),
+    ),
+  );
+  expect(await findMentions(store, [Paul.moves['qcf+2']])).toHaveLength(1);
+  expect(await findMentions(store, [Paul.moves['uf+4']])).toHaveLength(6000);
+  expect(await findMentions(store, [Paul.moves['uf+4']], 9)).toHaveLength(9);
+});

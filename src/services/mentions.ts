@@ -1,5 +1,6 @@
 import type { Move } from '../domain/frames/move';
 import { inputKey } from '../domain/frames/moveKey';
+import type { MoveIndex } from '../domain/liveNotation/moveIndex';
 import { readsAsNotation } from '../domain/liveNotation/prose';
 import { readMoves } from '../domain/liveNotation/readMoves';
 import { otherSpellings, unmarked } from '../domain/liveNotation/spellings';
@@ -10,7 +11,7 @@ import { recordOf, type Entry } from './database/rows';
 import type { Topic } from './database/transaction';
 import { asHits, type Quoted } from './hits';
 import { loadCast, loadIndexes } from './liveNotation';
-import { anyOf, spells } from './search/clauses';
+import { allOf, anyOf, spells } from './search/clauses';
 
 export interface Mention extends Quoted {
   moveIds: string[];
@@ -30,6 +31,8 @@ export const MENTION_TOPICS: readonly Topic[] = [
 
 /** Past this many spellings, reading every note costs less than sifting them in SQL. */
 const MOST_NEEDLES = 40;
+/** Rows to a statement, so that a page's other reads never wait long for their turn. */
+const STRETCH = 2500;
 
 /** Text that any note which mentions the move holds, marks aside. */
 function needlesOf({ input, name }: Mentioned): string[] {
@@ -60,32 +63,54 @@ async function readNotes(
   });
 }
 
-/** Every matchup note, replay note and tech that mentions one of a game's moves, newest first. */
-export async function findMentions(db: Reader, moves: readonly Mentioned[]): Promise<Mention[]> {
+/** The notes that may mention the moves, last written first, a stretch of the table at a time. */
+async function sift(
+  db: Reader,
+  gameId: string,
+  moves: readonly Mentioned[],
+  wantsMore: (entries: Entry[]) => Promise<boolean>,
+): Promise<void> {
+  const needles = [...new Set(moves.flatMap(needlesOf))];
+  const sieve = needles.length > MOST_NEEDLES ? allOf([]) : anyOf(needles.map(spells));
+  const [table] = await db.sql<{ last: number | null }>('SELECT max(rowid) AS last FROM records');
+  for (let last = table?.last ?? 0; last > 0; last -= STRETCH) {
+    const entries = await db.entries(
+      `rowid > ? AND rowid <= ? AND +type IN ('matchupNotes', 'replayNotes', 'techs')
+       AND +game_id = ? AND NOT deleted AND ${sieve.sql} ORDER BY rowid DESC`,
+      [last - STRETCH, last, gameId, ...sieve.params],
+    );
+    if (entries.length > 0 && !(await wantsMore(entries))) return;
+  }
+}
+
+/** The matchup notes, replay notes and tech that mention any of these moves of one game. */
+export async function findMentions(
+  db: Reader,
+  moves: readonly Mentioned[],
+  limit = Infinity,
+): Promise<Mention[]> {
   const gameId = moves[0]?.gameId;
   if (!gameId) return [];
-  const needles = [...new Set(moves.flatMap(needlesOf))];
-  const sieve =
-    needles.length > MOST_NEEDLES ? { sql: '1', params: [] } : anyOf(needles.map(spells));
-  const entries = await db.entries(
-    `game_id = ? AND type IN ('matchupNotes', 'replayNotes', 'techs') AND deleted = 0
-     AND ${sieve.sql} ORDER BY created_at DESC, sort_key`,
-    [gameId, ...sieve.params],
-  );
-  if (entries.length === 0) return [];
-
   const cast = await loadCast(db, gameId);
   const owners = new Set(moves.map(({ characterId }) => characterId));
-  const notes = (await readNotes(db, entries))
-    .map((note) => ({ ...note, subjects: subjectsOf(note.text, note.ids, cast) }))
-    .filter(({ subjects }) => subjects.some(({ id }) => owners.has(id)));
-  const characterIds = new Set(notes.flatMap(({ subjects }) => subjects.map(({ id }) => id)));
-  const indexes = await loadIndexes(db, [...characterIds]);
   const wanted = new Set(moves.map(({ id }) => id));
-  const found = notes.flatMap(({ entry, text, subjects }) => {
-    const spans = readMoves(text, subjects, indexes).filter(({ move }) => wanted.has(move.id));
-    const moveIds = spans.map(({ move }) => move.id);
-    return spans.length > 0 ? [{ entry, moveIds, excerpt: excerptOf(text, spans) }] : [];
+  const indexes = new Map<string, MoveIndex<Move>>();
+  const found: ({ entry: Entry } & Pick<Mention, 'moveIds' | 'excerpt'>)[] = [];
+
+  await sift(db, gameId, moves, async (entries) => {
+    for (const { entry, text, ids } of await readNotes(db, entries)) {
+      const subjects = subjectsOf(text, ids, cast);
+      if (!subjects.some(({ id }) => owners.has(id))) continue;
+      const missing = subjects.map(({ id }) => id).filter((id) => !indexes.has(id));
+      if (missing.length > 0) {
+        for (const [id, index] of await loadIndexes(db, missing)) indexes.set(id, index);
+      }
+      const spans = readMoves(text, subjects, indexes).filter(({ move }) => wanted.has(move.id));
+      if (spans.length === 0) continue;
+      const moveIds = spans.map(({ move }) => move.id);
+      if (found.push({ entry, moveIds, excerpt: excerptOf(text, spans) }) >= limit) return false;
+    }
+    return true;
   });
   return asHits(db, found);
 }

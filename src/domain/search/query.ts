@@ -18,8 +18,9 @@ export function variantsOf(word: string): string[] {
   if (!letters || !buttons) return [word];
   const direction = letters.replace('/', '');
   const slashed = direction.replace(/^([ud])([fb])$/, '$1/$2');
+  const marks = /^(w.|ss|fc|bt)$/.test(direction) ? ['', '.', '+'] : ['+', ''];
   const spelt = [direction, slashed].flatMap((start) =>
-    ['', '+', '.'].map((mark) => start + mark + buttons),
+    marks.map((mark) => start + mark + buttons),
   );
   return [...new Set(spelt)];
 }

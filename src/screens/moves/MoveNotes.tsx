@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, RowCard } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { useLive } from '../../context/live';
+import { usePaged } from '../../context/usePaged';
 import type { Move } from '../../domain/frames/move';
 import { findMentions, MENTION_TOPICS } from '../../services/mentions';
+import { HitRow } from '../shared/HitRow';
 import { LiveText } from '../shared/LiveText';
-import { MentionRows } from './MentionRows';
+
+const FIRST_MENTIONS = 8;
 
 /** All that is written about a move: the player's own words, their notes elsewhere, the table's. */
 export function MoveNotes({ move, onEdit }: { move: Move; onEdit: () => void }): ReactElement {
   const { t } = useTranslation();
-  const mentions = useLive(['mentions', move.id, move.input, move.name], MENTION_TOPICS, (db) =>
-    findMentions(db, [move]),
+  const { items: mentions, more } = usePaged(
+    ['mentions', move.id, move.input, move.name],
+    MENTION_TOPICS,
+    (db, limit) => findMentions(db, [move], limit),
+    FIRST_MENTIONS,
   );
   const mine = t('frames.columns.myNotes');
   return (
@@ -47,7 +52,14 @@ export function MoveNotes({ move, onEdit }: { move: Move; onEdit: () => void }):
           {t('movePage.noMentions')}
         </Text>
       )}
-      {!!mentions?.length && <MentionRows mentions={mentions} />}
+      {!!mentions?.length && (
+        <RowCard>
+          {mentions.map((hit) => (
+            <HitRow key={hit.id} hit={hit} />
+          ))}
+          {more && <Button kind="plain" label={t('movePage.moreMentions')} onPress={more} />}
+        </RowCard>
+      )}
 
       {!!move.notes && (
         <>

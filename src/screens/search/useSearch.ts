@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useActiveGame } from '../../context/games';
-import { useLive } from '../../context/live';
+import { useList, useLive } from '../../context/live';
 import {
   SEARCHED,
   searchEverything,
@@ -9,20 +9,26 @@ import {
   type Search,
 } from '../../services/search/searchEverything';
 
-export interface Results extends Search {
+type Asked = Omit<Search, 'roster'>;
+
+export interface Results extends Asked {
   groups: ResultGroup[];
 }
 
 /** The latest results. One search runs at a time, so fast typing skips the queries in between. */
-export function useSearch({ query, ...rest }: Search): Results | undefined {
+export function useSearch({ query, ...rest }: Asked): Results | undefined {
   const game = useActiveGame();
+  const roster = useList('characters', { where: { sameAs: null } });
   const [asked, setAsked] = useState(query);
   const search = { ...rest, query: asked, game };
   const results = useLive(
-    ['search', search],
+    ['search', search, roster?.map(({ name }) => name)],
     SEARCHED,
-    async (db) => ({ ...search, groups: await searchEverything(db, search) }),
-    { keepPrevious: true, enabled: useIsFocused() },
+    async (db) => ({
+      ...search,
+      groups: await searchEverything(db, { ...search, roster: roster ?? [] }),
+    }),
+    { keepPrevious: true, enabled: useIsFocused() && !!roster && game !== undefined },
   );
   if (results?.query === asked && asked !== query) setAsked(query);
   return results;

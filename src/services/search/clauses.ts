@@ -44,7 +44,10 @@ export function holds(word: string): Clause {
 
 /** A condition that a note, a tech or a replay is about a character. A replay's notes are too. */
 export const isAbout = (characterId: string): Clause => ({
-  sql: `(type != 'moveRows' AND instr(iif(type = 'replayNotes',
-    (SELECT fields FROM records AS replay WHERE replay.id = records.parent_id), fields), ?))`,
-  params: [characterId],
+  sql: `CASE type
+    WHEN 'moveRows' THEN 0
+    WHEN 'replayNotes' THEN parent_id IN (SELECT id FROM records
+      WHERE type = 'replays' AND deleted = 0 AND instr(fields, ?))
+    ELSE instr(fields, ?) END`,
+  params: [characterId, characterId],
 });

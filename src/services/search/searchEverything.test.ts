@@ -11,8 +11,14 @@ beforeEach(async () => {
   app = await storeWithFrames();
 });
 
-const search = (query, options) =>
-  searchEverything(app.store, { query, limit: 5, game: app.game, ...options });
+const search = async (query, options) =>
+  searchEverything(app.store, {
+    query,
+    limit: 5,
+    game: app.game,
+    roster: await app.store.list('characters'),
+    ...options,
+  });
 const hitsOf = async (type, query) =>
   (await search(query)).find(({ id }) => id === type)?.hits ?? [];
 const moves = async (query) =>

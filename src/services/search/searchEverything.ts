@@ -43,6 +43,8 @@ export interface Search {
   /** The most results to give of each type. */
   limit: number;
   only?: Searched;
+  /** Every game's characters. */
+  roster: readonly Character[];
   /** Its moves come first, and its main's before those. */
   game?: Pick<Game, 'id' | 'mainCharacter'> | null;
 }
@@ -72,8 +74,9 @@ function wordsClause(query: string, scope: Named): Clause {
 /** The named character's moves that the rest of the query finds, then those the scan found. */
 async function orderMoves(
   db: Reader,
-  { query, game }: Search,
-  { roster, scope, scanned }: { roster: Character[]; scope: Named; scanned: Entry[] },
+  { query, game, roster }: Search,
+  scope: Named,
+  scanned: Entry[],
 ): Promise<Entry[]> {
   const inGame = roster.filter(({ gameId }) => gameId === game?.id);
   const main = findCharacter(inGame, game?.mainCharacter ?? null);
@@ -107,12 +110,12 @@ function quote(entry: Entry, query: string): Part[] {
 
 /** Searches every game's records, and groups what it finds by type. */
 export async function searchEverything(db: Reader, search: Search): Promise<ResultGroup[]> {
-  const { query, limit, only } = search;
+  const { query, limit, only, roster } = search;
   if (!fold(query)) return [];
   const types = only ? [only] : SEARCHED;
-  const roster = await db.list('characters', { where: { sameAs: null } });
   const scope = scopeOf(wordsIn(query), roster);
-  const inputs = types.includes('moveRows') ? [inputKey(query), ...otherSpellings(query)] : [];
+  const withMoves = types.includes('moveRows');
+  const inputs = withMoves ? [inputKey(query), ...otherSpellings(query)] : [];
   const entries = await scan(db, {
     types,
     most: limit + 1,
@@ -120,15 +123,20 @@ export async function searchEverything(db: Reader, search: Search): Promise<Resu
     input: anyOf(inputs.map(inputIs)),
   });
 
-  const groups = await Promise.all(
-    types.map(async (id) => {
-      const scanned = entries.filter(({ type }) => type === id);
-      const found =
-        id === 'moveRows' ? await orderMoves(db, search, { roster, scope, scanned }) : scanned;
-      const shown = found.slice(0, limit).map((entry) => ({ entry, excerpt: quote(entry, query) }));
-      return { id, hits: await asHits(db, shown), more: found.length > limit };
-    }),
+  const scanned = entries.filter(({ type }) => type === 'moveRows');
+  const moves = withMoves ? await orderMoves(db, search, scope, scanned) : [];
+  const found = (id: Searched): Entry[] =>
+    id === 'moveRows' ? moves : entries.filter(({ type }) => type === id);
+  const shown = types.flatMap((id) => found(id).slice(0, limit));
+  const all = await asHits(
+    db,
+    shown.map((entry) => ({ entry, excerpt: quote(entry, query) })),
   );
+  const groups = types.map((id) => ({
+    id,
+    hits: all.filter(({ type }) => type === id),
+    more: found(id).length > limit,
+  }));
   // Plain words are likelier the player's own than part of a move's name.
   const trails = ({ id }: ResultGroup): boolean =>
     id === 'moveRows' && !scope && !/[\d.+]/.test(fold(query));
