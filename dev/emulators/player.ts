@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore/lite';
+import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import type { FirebaseClients } from '../../src/services/account/firebaseCloud';
 import { connect } from './connect';
@@ -11,13 +11,25 @@ import { FIREBASE_OPTIONS } from './project';
 export const uniqueEmail = (kind: 'free' | 'pro' | 'lapsed'): string =>
   `${kind}-${randomUUID().slice(0, 8)}@example.com`;
 
+export function addressIn(variable: 'EMULATOR_GATEWAY' | 'FIRESTORE_EMULATOR_HOST'): string {
+  const { [variable]: address } = process.env;
+  if (!address) throw new Error('Run this through dev/emulators/exec.ts');
+  return address;
+}
+
 /** One device's Firebase clients in Node, for a command that `exec.ts` runs. */
 export function emulatedClients(): FirebaseClients {
-  const gateway = process.env.EMULATOR_GATEWAY;
-  if (!gateway) throw new Error('Run this through dev/emulators/exec.ts');
   const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
   return connect(
     { auth: getAuth(app), firestore: getFirestore(app), functions: getFunctions(app) },
-    gateway,
+    addressIn('EMULATOR_GATEWAY'),
   );
+}
+
+/** A client with any claims, which the emulator takes at their word. "owner" is past the rules. */
+export function firestoreAs(mockUserToken?: 'owner' | { sub: string; pro?: boolean }): Firestore {
+  const [host = '', port] = addressIn('FIRESTORE_EMULATOR_HOST').split(':');
+  const firestore = getFirestore(initializeApp(FIREBASE_OPTIONS, randomUUID()));
+  connectFirestoreEmulator(firestore, host, Number(port), { mockUserToken });
+  return firestore;
 }

@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { Refusal } from '../domain/refusal';
-import { eraseDevice, noteAccountDeleted } from '../services/sync/owner';
+import { eraseDevice } from '../services/sync/eraseDevice';
+import { noteAccountDeleted } from '../services/sync/owner';
 import { cloudOf, useSession } from './session';
 import { stopSync, useSyncActivity } from './sync';
 import { showToast } from './toasts';
@@ -24,7 +25,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, { alsoErase: 
       await cloud.deleteAccount().catch(() => {
         throw new Refusal('account.deleteFailed');
       });
-      if (alsoErase) await store.write(eraseDevice);
+      if (alsoErase) await eraseDevice(store, services.mediaStore);
       useSession.setState(useSession.getInitialState());
       await cloud.signOut();
       showToast(t(alsoErase ? 'account.deletedAndErased' : 'account.deleted'));

@@ -6,6 +6,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useOnline } from '../../context/account';
 import { describeError } from '../../context/toasts';
 import { useDeleteAccount } from '../../context/useDeleteAccount';
+import { ManageSubscriptionButton } from '../pro/ManageSubscriptionButton';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       onClose={() => isPending || onClose()}
     >
       <Banner tone="orange" icon="card" message={t('account.deleteSubscription')} />
+      <ManageSubscriptionButton />
       <Checkbox
         label={t('account.alsoErase')}
         value={alsoErase}

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -6,13 +6,13 @@ import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useWrite } from '../../context/actions';
 import { signOut } from '../../context/session';
 import { restartSync } from '../../context/sync';
-import { useServices } from '../../context/workspace';
+import { showError } from '../../context/toasts';
+import { useServices, useStore } from '../../context/workspace';
 import type { AccountUser } from '../../services/account/cloud';
-import type { Transaction } from '../../services/database/transaction';
-import { eraseDevice, mergeInto } from '../../services/sync/owner';
+import { eraseDevice } from '../../services/sync/eraseDevice';
+import { mergeInto } from '../../services/sync/owner';
 import { ExportBackupButton } from '../data/ExportBackupButton';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -21,13 +21,20 @@ export function OtherAccountSheet({ user }: { user: AccountUser }): ReactElement
   const { t } = useTranslation();
   const services = useServices();
   const client = useQueryClient();
-  const write = useWrite();
+  const store = useStore();
+  const { mutate: answer, isPending } = useMutation({
+    networkMode: 'always',
+    mutationFn: (choice: 'merge' | 'erase') =>
+      choice === 'merge'
+        ? store.write((tx) => mergeInto(tx, user))
+        : eraseDevice(store, services.mediaStore),
+    onError: showError,
+    onSettled: () => void restartSync(client),
+  });
   const summary = useSyncSummary();
   const [step, setStep] = useState<'choose' | 'erase' | 'sure'>('choose');
   if (!summary?.owner || summary.owner.uid === user.uid) return null;
 
-  const answer = (work: (tx: Transaction) => Promise<void>): void =>
-    write(work, { once: 'answer', onDone: () => void restartSync(client) });
   const accounts = { previous: summary.owner.email, current: user.email };
   const unsynced = summary.queued + summary.setAside;
 
@@ -36,7 +43,7 @@ export function OtherAccountSheet({ user }: { user: AccountUser }): ReactElement
       <Text>
         {t(summary.owner.deleted ? 'account.otherAfterDeletion' : 'account.otherMessage', accounts)}
       </Text>
-      <Button label={t('account.otherMerge')} onPress={() => answer((tx) => mergeInto(tx, user))} />
+      <Button label={t('account.otherMerge')} busy={isPending} onPress={() => answer('merge')} />
       <Button kind="danger" label={t('account.otherErase')} onPress={() => setStep('erase')} />
       <Button kind="plain" label={t('account.otherCancel')} onPress={() => signOut(services)} />
     </Sheet>
@@ -56,7 +63,8 @@ export function OtherAccountSheet({ user }: { user: AccountUser }): ReactElement
         kind="danger"
         label={t('account.otherErase')}
         disabled={step !== 'sure'}
-        onPress={() => answer(eraseDevice)}
+        busy={isPending}
+        onPress={() => answer('erase')}
       />
     </Sheet>
   );

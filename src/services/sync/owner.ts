@@ -1,9 +1,7 @@
-import { RECORD_TYPES } from '../../domain/records';
 import type { AccountUser } from '../account/cloud';
-import { eraseLostTextsBefore } from '../database/lostTexts';
 import type { Transaction } from '../database/transaction';
 import { QUEUED } from './pending';
-import { changeSyncState, readSyncState } from './state';
+import { changeSyncState, NEVER_SYNCED, readSyncState } from './state';
 
 const queueEverything = (tx: Transaction): Promise<unknown> =>
   tx.sql(`UPDATE records SET pending = ${QUEUED} WHERE pending != ${QUEUED}`);
@@ -11,7 +9,7 @@ const queueEverything = (tx: Transaction): Promise<unknown> =>
 /** Ties the workspace to an account. Everything is then downloaded and uploaded afresh. */
 export async function mergeInto(tx: Transaction, { uid, email }: AccountUser): Promise<void> {
   await queueEverything(tx);
-  await changeSyncState(tx, { owner: { uid, email }, cursors: {}, lastSyncAt: null });
+  await changeSyncState(tx, { ...NEVER_SYNCED, owner: { uid, email } });
 }
 
 /** False if the workspace holds another account's records, in which case the player must choose. */
@@ -29,14 +27,4 @@ export async function noteAccountDeleted(tx: Transaction): Promise<void> {
   const { owner } = await readSyncState(tx);
   await queueEverything(tx);
   await changeSyncState(tx, { owner: owner && { ...owner, email: null, deleted: true } });
-}
-
-/** Removes every record, draft and cursor. It leaves no tombstones, so no cloud copy is touched. */
-export async function eraseDevice(tx: Transaction): Promise<void> {
-  await tx.sql('DELETE FROM records');
-  await tx.sql('DELETE FROM unsettled');
-  await eraseLostTextsBefore(tx, Number.MAX_SAFE_INTEGER);
-  const values = await tx.sql<{ key: string }>('DELETE FROM local_values RETURNING key');
-  for (const { key } of values) tx.changed.add(`local:${key}`);
-  for (const type of RECORD_TYPES) tx.changed.add(type);
 }

@@ -20,11 +20,13 @@ export interface SyncState {
   lastSyncAt: number | null;
 }
 
+export const NEVER_SYNCED: SyncState = { owner: null, cursors: {}, lastSyncAt: null };
+
 const KEY = 'sync';
 export const SYNC_STATE: Topic = `local:${KEY}`;
 
 export async function readSyncState(db: Reader): Promise<SyncState> {
-  return (await db.local<SyncState>(KEY)) ?? { owner: null, cursors: {}, lastSyncAt: null };
+  return (await db.local<SyncState>(KEY)) ?? NEVER_SYNCED;
 }
 
 export async function changeSyncState(tx: Transaction, changes: Partial<SyncState>): Promise<void> {
