@@ -1,7 +1,6 @@
 import { openGateway } from './gateway';
-import { PROJECT_ID } from './project';
 import { runCommand } from './runCommand';
-import { LOOPBACK, startSuite } from './suite';
+import { addressesOf, LOOPBACK, startSuite } from './suite';
 
 /** Runs a command beside emulators of its own, with their addresses in its environment. */
 async function exec(command: string[]): Promise<number> {
@@ -10,14 +9,7 @@ async function exec(command: string[]): Promise<number> {
   const gateway = await openGateway(ports, LOOPBACK);
   try {
     await ready;
-    return await runCommand(command, {
-      GCLOUD_PROJECT: PROJECT_ID,
-      FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
-      FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
-      FUNCTIONS_EMULATOR_HOST: `${LOOPBACK}:${ports.functions}`,
-      EMULATOR_GATEWAY: `${LOOPBACK}:${gateway.port}`,
-      METADATA_SERVER_DETECTION: 'none',
-    });
+    return await runCommand(command, addressesOf(ports, gateway.port));
   } finally {
     gateway.close();
     await stop();

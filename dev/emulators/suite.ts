@@ -26,6 +26,16 @@ export interface Suite {
   stop(): Promise<void>;
 }
 
+/** The environment variables that lead Node code to a suite. */
+export const addressesOf = (ports: Ports, gatewayPort: number): Record<string, string> => ({
+  GCLOUD_PROJECT: PROJECT_ID,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+  FUNCTIONS_EMULATOR_HOST: `${LOOPBACK}:${ports.functions}`,
+  EMULATOR_GATEWAY: `${LOOPBACK}:${gatewayPort}`,
+  METADATA_SERVER_DETECTION: 'none',
+});
+
 const freePort = (): Promise<number> => getPort({ host: LOOPBACK });
 
 async function writeConfig(folder: string): Promise<Ports> {
