@@ -1,11 +1,11 @@
-import { button, expect, field, test as base } from './browser';
+import { addressIn } from '../../dev/emulators/player';
+import { button, expect, field, seed, shown, test as base } from './browser';
 
 export { uniqueEmail } from '../../dev/emulators/player';
 
 /** Tells the dev entry in this browser profile where the emulators are. */
 export async function withEmulators(context) {
-  const gateway = process.env.EMULATOR_GATEWAY;
-  if (!gateway) throw new Error('Run this test through dev/emulators/exec.ts');
+  const gateway = addressIn('EMULATOR_GATEWAY');
   await context.addInitScript((address) => (globalThis.hitstopGateway = address), gateway);
 }
 
@@ -38,4 +38,16 @@ export async function signIn(page, email, trigger) {
   await expect
     .poll(session, { timeout: 90_000 })
     .toMatchObject({ state: { user: { email }, entitlement: { pro: expect.any(Boolean) } } });
+}
+
+export const syncSays = (page, status) =>
+  expect(shown(page, status)).toBeVisible({ timeout: 60_000 });
+
+/** Taps Sync now in Settings, and waits for the run to end. */
+export async function syncNow(page, status = 'Up to date') {
+  const lastSync = () => seed(page, async (tx) => (await tx.local('sync')).lastSyncAt);
+  const before = await lastSync();
+  await button(page, 'Sync now').click();
+  await expect.poll(lastSync, { timeout: 60_000 }).not.toBe(before);
+  await syncSays(page, status);
 }
