@@ -19,7 +19,7 @@ export interface MatchupNoteInput {
 /** Adds a note or, given one, edits it. Characters that it names join the roster. */
 export async function saveMatchupNote(
   tx: Transaction,
-  { gameId, note, origin }: { gameId: string; note?: MatchupNote; origin?: Origin },
+  { gameId, note, origin }: { gameId: string; note?: MatchupNote; origin?: Origin | null },
   input: MatchupNoteInput,
 ): Promise<MatchupNote> {
   const opponent = await characterNamed(tx, gameId, input.opponent, 'opponent');

@@ -18,7 +18,7 @@ export interface TechInput {
 /** Adds a tech or, given one, edits it. The character that it names joins the roster. */
 export async function saveTech(
   tx: Transaction,
-  { gameId, tech, origin }: { gameId: string; tech?: Tech; origin?: Origin },
+  { gameId, tech, origin }: { gameId: string; tech?: Tech; origin?: Origin | null },
   { character, tags, ...words }: TechInput,
 ): Promise<Tech> {
   return tx.save('techs', tech?.id, {

@@ -1,5 +1,14 @@
-import { text } from 'node:stream/consumers';
-import { button, dialog, expect, field, openWithGame, seed, shown, test } from '../support/browser';
+import {
+  button,
+  dialog,
+  download,
+  expect,
+  field,
+  openWithGame,
+  seed,
+  shown,
+  test,
+} from '../support/browser';
 
 const notes = (page) => page.getByRole('article');
 const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -163,12 +172,8 @@ test('a matchup is exported as Markdown, with its punishes', async ({ page }) =>
     answerId: answer.id,
   });
   await button(page, 'Paul, 1 note').click();
-  const downloading = page.waitForEvent('download');
-  await choose(page, 'Export as Markdown');
-  const file = await downloading;
-
-  expect(file.suggestedFilename()).toBe('Paul.md');
-  expect((await text(await file.createReadStream())).split('\n\n')).toEqual([
+  await button(page, 'More').click();
+  expect((await download(page, 'Export as Markdown')).split('\n\n')).toEqual([
     '# Paul matchup (Tekken 8)',
     '## My notes',
     '- Watch for 4\\~3  \n  at the wall  \n  \\#oki',

@@ -1,7 +1,7 @@
-import { text } from 'node:stream/consumers';
 import {
   button,
   DESKTOP,
+  download,
   expect,
   field,
   openWithGame,
@@ -28,7 +28,7 @@ async function openPages(page, ...bodies) {
 }
 
 /** Writes a page as a download from another device does. */
-const download = (page, id, body) =>
+const receive = (page, id, body) =>
   seed(
     page,
     async (tx, theirs) => {
@@ -58,6 +58,11 @@ test('a page is saved as it is typed, and the caret stays put', async ({ page })
 
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Wall game' })).toBeVisible();
+  await button(page, 'Write').click();
+  await expect(editor(page)).toBeFocused();
+  await page.keyboard.type(' lows');
+  await button(page, 'Back').click();
+  await stored(page).toEqual(['## Wall game\n**Block** lows']);
 });
 
 test('a save does not interrupt a Japanese word being composed', async ({ page, context }) => {
@@ -104,14 +109,14 @@ test('a download never replaces text being typed, and is kept too', async ({ pag
   const { id } = await openPages(page, '');
   await editor(page).fill('Mine');
   await stored(page).toEqual(['Mine']);
-  await download(page, id, 'Theirs');
+  await receive(page, id, 'Theirs');
   await expect(page.getByText(/changed on another device/)).toBeVisible();
   await page.keyboard.type(' goes on');
   await expect(editor(page)).toHaveValue('Mine goes on');
   await stored(page).toEqual(['Mine goes on', 'Theirs']);
 
   await button(page, 'Done').click();
-  await download(page, id, 'Read later');
+  await receive(page, id, 'Read later');
   await expect(shown(page, 'Read later')).toBeVisible();
 });
 
@@ -129,9 +134,5 @@ test('pages are reordered, deleted, brought back and exported', async ({ page })
   await stored(page).toEqual(['Two', 'One']);
 
   await button(page, 'More').first().click();
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Export as Markdown').click(),
-  ]);
-  expect(await text(await file.createReadStream())).toBe('# Lab notes\n\nTwo\n\n---\n\nOne\n');
+  expect(await download(page, 'Export as Markdown')).toBe('# Lab notes\n\nTwo\n\n---\n\nOne\n');
 });

@@ -3,53 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/TextField';
 import { useCharacters } from '../../context/games';
 import { useRecord } from '../../context/live';
-import { showToast } from '../../context/toasts';
 import { useForm } from '../../context/useForm';
-import type { Origin } from '../../domain/records';
 import { saveMatchupNote, type MatchupNote, type MatchupNoteInput } from '../../services/matchups';
-import { go } from '../navigate';
 import { CharacterField } from '../shared/CharacterField';
 import { FormSheet } from '../shared/FormSheet';
+import { closeSaved, type TaggedSheetProps } from '../shared/taggedSheet';
 import { TagsField } from '../shared/TagsField';
 
-interface Props {
-  gameId: string;
+interface Props extends TaggedSheetProps<'matchupNotes', 'body'> {
   note?: MatchupNote;
   /** Left out, the sheet asks for the opponent. */
   opponentId?: string | null;
   /** Left out, a new note starts with the game's main. */
   myCharacterId?: string | null;
-  prefill?: { body?: string; tags?: readonly string[] };
-  origin?: Origin;
-  /** Left out, a toast offers to open the saved note. */
-  onSaved?: (note: MatchupNote) => void;
-  onClose: () => void;
 }
 
 /** Adds a matchup note or, given one, edits it. */
-export function MatchupNoteSheet({
-  gameId,
-  note,
-  opponentId,
-  myCharacterId,
-  prefill,
-  origin,
-  onSaved,
-  onClose,
-}: Props): ReactElement {
+export function MatchupNoteSheet(props: Props): ReactElement {
+  const { gameId, note, opponentId, myCharacterId, prefill, origin, onClose } = props;
   const { t } = useTranslation();
   const main = useRecord('games', gameId)?.mainCharacter;
   const roster = useCharacters(gameId);
   const nameOf = (id?: string | null): string | undefined =>
     roster?.find((character) => character.id === id)?.name;
-  const offerToOpen = ({ id, opponentCharacterId }: MatchupNote): void =>
-    showToast(t('matchups.noteSaved'), {
-      label: t('common.open'),
-      onPress: () => go('Matchups', { id: opponentCharacterId, noteId: id }),
-    });
 
   const start = note ?? prefill;
-  const place = origin ? `${origin.replayId}:${origin.timeSec}` : (opponentId ?? gameId);
+  const place = origin ? JSON.stringify([origin, prefill]) : (opponentId ?? gameId);
   const form = useForm<MatchupNoteInput, MatchupNote>({
     draftKey: `matchupNote:${note?.id ?? `new:${place}`}`,
     initial: {
@@ -59,10 +38,7 @@ export function MatchupNoteSheet({
       tags: start?.tags?.join(', ') ?? '',
     },
     save: (tx, values) => saveMatchupNote(tx, { gameId, note, origin }, values),
-    onSaved: (saved) => {
-      onClose();
-      (onSaved ?? offerToOpen)(saved);
-    },
+    onSaved: (saved) => closeSaved('matchupNotes', saved, props),
   });
   const opponent = (
     <CharacterField gameId={gameId} label={t('matchups.opponent')} {...form.field('opponent')} />

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { Action } from '../../components/MenuSheet';
 import { Page } from '../../components/Page';
-import { ReorderList } from '../../components/ReorderList';
 import { useDelete, useWrite } from '../../context/actions';
 import { useLive } from '../../context/live';
 import { useStore } from '../../context/workspace';
@@ -17,7 +16,7 @@ import { exportMarkdown } from '../shared/exportMarkdown';
 import { SplitScreen } from '../shared/SplitScreen';
 import { WithRecord } from '../shared/WithRecord';
 import { NotebookSheet } from './NotebookSheet';
-import { PageRow } from './PageRow';
+import { PageList } from './PageList';
 import { PageScreen } from './PageScreen';
 
 interface Props {
@@ -83,21 +82,7 @@ export function NotebookScreen({ notebook, pageId }: Props): ReactElement {
           <EmptyState icon="document-outline" message={t('notebooks.noPages')} action={add} />
         )}
         {!!outlines?.length && (
-          <ReorderList
-            items={outlines}
-            labelOf={(page) => page.title ?? t('notebooks.untitled')}
-            onReorder={(ids) => write((tx) => tx.reorder('notebookPages', ids))}
-            renderRow={(page, at) => (
-              <PageRow
-                page={page}
-                number={at + 1}
-                selected={page.id === openId}
-                onPress={() => go('Notebooks', { id, pageId: page.id })}
-              />
-            )}
-          >
-            <Button {...add} style={styles.add} />
-          </ReorderList>
+          <PageList notebookId={id} outlines={outlines} openId={openId} add={add} />
         )}
       </Page>
       {renaming && <NotebookSheet notebook={notebook} onClose={() => setRenaming(false)} />}
@@ -107,5 +92,4 @@ export function NotebookScreen({ notebook, pageId }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   back: { alignSelf: 'flex-start', paddingLeft: 0, marginBottom: space.xs },
-  add: { marginTop: space.xs },
 });

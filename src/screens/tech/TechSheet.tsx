@@ -2,46 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/TextField';
 import { useRecord } from '../../context/live';
-import { showToast } from '../../context/toasts';
 import { useForm } from '../../context/useForm';
-import type { Origin } from '../../domain/records';
 import { saveTech, type Tech, type TechInput } from '../../services/techs';
-import { go } from '../navigate';
 import { CharacterField } from '../shared/CharacterField';
 import { FormSheet } from '../shared/FormSheet';
+import { closeSaved, type TaggedSheetProps } from '../shared/taggedSheet';
 import { TagsField } from '../shared/TagsField';
 import { InputsField } from './InputsField';
 
-interface Props {
-  gameId: string;
+interface Props extends TaggedSheetProps<'techs', 'name' | 'inputs' | 'description'> {
   tech?: Tech;
   /** Left out, a new tech starts with the game's main. */
   characterId?: string | null;
-  prefill?: { name?: string; inputs?: string; description?: string; tags?: readonly string[] };
-  origin?: Origin;
-  /** Left out, a toast offers to open the saved tech. */
-  onSaved?: (tech: Tech) => void;
-  onClose: () => void;
 }
 
 /** Adds a tech or, given one, edits it. */
-export function TechSheet({
-  gameId,
-  tech,
-  characterId,
-  prefill,
-  origin,
-  onSaved,
-  onClose,
-}: Props): ReactElement {
+export function TechSheet(props: Props): ReactElement {
+  const { gameId, tech, characterId, prefill, origin, onClose } = props;
   const { t } = useTranslation();
   const game = useRecord('games', gameId);
   const character = useRecord('characters', tech ? tech.characterId : characterId);
-  const offerToOpen = ({ id }: Tech): void =>
-    showToast(t('tech.saved'), { label: t('common.open'), onPress: () => go('Tech', { id }) });
 
   const start = tech ?? prefill;
-  const place = origin ? `${origin.replayId}:${origin.timeSec}` : gameId;
+  const place = origin ? JSON.stringify([origin, prefill]) : gameId;
   const form = useForm<TechInput, Tech>({
     draftKey: `tech:${tech?.id ?? `new:${place}`}`,
     initial: {
@@ -52,10 +35,7 @@ export function TechSheet({
       tags: start?.tags?.join(', ') ?? '',
     },
     save: (tx, values) => saveTech(tx, { gameId, tech, origin }, values),
-    onSaved: (saved) => {
-      onClose();
-      (onSaved ?? offerToOpen)(saved);
-    },
+    onSaved: (saved) => closeSaved('techs', saved, props),
   });
 
   return (
