@@ -106,7 +106,7 @@ describe.each(['apple', 'google'])('a subscription from %s', (store) => {
     expect(await grantsOf(uid)).toMatchObject({ claim: false, pro: false });
   });
 
-  test.each([500, 503, 429, 401, 'hang-up'])(
+  test.each([500, 503, 429, 401, 'bad key', 'hang-up'])(
     'an outage (%s) gives and takes nothing',
     async (how) => {
       await subscribe({ state: 'cancelled' });

@@ -10,15 +10,19 @@ const ENTITLED_STATES = [
   'SUBSCRIPTION_STATE_CANCELED',
 ];
 
-/** Play's answers for a token that is malformed or another app's, unknown, or long expired. */
-const RejectedToken = v.object({ status: v.picklist([400, 404, 410]) });
+/**
+ * Play's answers for a token that is malformed or another app's, unknown, or long expired. The HTTP
+ * status alone will not do: a refused service account key is a 400 too.
+ */
+const Rejection = v.object({ error: v.object({ code: v.picklist([400, 404, 410]) }) });
+const RejectedToken = v.object({ message: v.string(), response: v.object({ data: Rejection }) });
 
 export function googleStore({ purchases }: play.Androidpublisher): Store {
   async function fetchPurchase(token: string): Promise<play.Schema$SubscriptionPurchaseV2> {
     try {
       return (await purchases.subscriptionsv2.get({ packageName: APP_ID, token })).data;
     } catch (error) {
-      throw v.is(RejectedToken, error) ? new InvalidReceipt(`HTTP ${error.status}`) : error;
+      throw v.is(RejectedToken, error) ? new InvalidReceipt(error.message) : error;
     }
   }
 
