@@ -9,12 +9,21 @@ const OFFER: Offer = {
   trial: { unit: 'day', count: 7 },
 };
 
-const SLOW_REPLY_MS = 4000;
+function slowReply(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useFakeStore.subscribe(reply);
+    function reply(): void {
+      unsubscribe();
+      resolve();
+    }
+    setTimeout(reply, useFakeStore.getState().slowMs);
+  });
+}
 
 async function reachStore(): Promise<void> {
   const { mode } = useFakeStore.getState();
   if (mode === 'offline') throw new Refusal('pro.failures.storeUnreachable');
-  if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_REPLY_MS));
+  if (mode === 'slow') await slowReply();
 }
 
 /** Takes no money. Its receipts pass only with the dev server's stand-in store. */

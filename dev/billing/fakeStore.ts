@@ -14,6 +14,8 @@ export const STORE_MODES = [
 
 interface FakeStore {
   mode: (typeof STORE_MODES)[number];
+  /** How long a slow reply takes, unless a setting changes first. */
+  slowMs: number;
   /** Devices with the same store account share one subscription. */
   storeAccount: string;
   /** The version that the app claims to be. */
@@ -23,7 +25,12 @@ interface FakeStore {
 /** How the pretend app store on this device behaves. */
 export const useFakeStore = create<FakeStore>()(
   persist(
-    (): FakeStore => ({ mode: 'working', storeAccount: 'A', version: PUBLISHED_VERSIONS.latest }),
+    (): FakeStore => ({
+      mode: 'working',
+      slowMs: 5000,
+      storeAccount: 'A',
+      version: PUBLISHED_VERSIONS.latest,
+    }),
     { name: 'hitstop.dev.store', storage: createJSONStorage(() => AsyncStorage) },
   ),
 );
