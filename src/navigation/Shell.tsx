@@ -7,7 +7,6 @@ import { DesktopHost } from '../screens/desktop/DesktopHost';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ProHost } from '../screens/pro/ProHost';
 import { PlayerHost } from '../screens/study/PlayerHost';
-import { eraseExpired } from '../services/recentlyDeleted';
 import { Navigator } from './Navigator';
 import { useLegalVisit } from './useLegalVisit';
 
@@ -16,7 +15,9 @@ export function Shell(): ReactElement {
   const onboarded = usePreferences((preferences) => preferences.onboarded);
   const readingLegal = useLegalVisit();
   const store = useStore();
-  useAfterLaunch(() => store.write(eraseExpired));
+  useAfterLaunch(async () =>
+    store.write((await import('../services/recentlyDeleted')).eraseExpired),
+  );
   return (
     <AccountHost>
       <ProHost>

@@ -72,3 +72,15 @@ it('counts 30 days from the deletion, however old the children are', async () =>
     { type: 'replays' },
   ]);
 });
+
+it('joins a restored character with a namesake added since', async () => {
+  const { store, made, remove } = await workspace();
+  await remove('characters');
+  await store.write((tx) => tx.create('characters', { gameId: made.games.id, name: 'PAUL' }));
+  const [paul] = await listDeletions(store);
+  await store.write((tx) => restoreDeletion(tx, paul));
+  expect(await store.list('characters', { where: { sameAs: null } })).toMatchObject([
+    { name: 'Paul' },
+  ]);
+  expect(await store.count('matchupNotes')).toBe(1);
+});

@@ -33,6 +33,36 @@ export const KEY_GROUPS: readonly KeyGroup[] = [
     ],
   },
   {
+    title: 'replay.keys.title',
+    rows: [
+      ['replay.keys.play', 'Space'],
+      ['replay.keys.skip', '←', '→'],
+      ['replay.keys.frame', ',', '.'],
+      ['replay.keys.speed', '<', '>'],
+      ['replay.keys.loop', 'L'],
+      ['replay.keys.note', 'N'],
+      ['replay.keys.tag', '1–9'],
+      ['replay.keys.minimize', 'M'],
+    ],
+  },
+  {
+    title: 'plans.title',
+    rows: [
+      ['planRun.pause', 'Space'],
+      ['planRun.previous', '←'],
+      ['planRun.skip', '→'],
+      ['planRun.addRep', '↑'],
+    ],
+  },
+  {
+    title: 'quizzes.title',
+    rows: [
+      ['quizzes.reveal', 'Space'],
+      ['quizzes.wrong', '←'],
+      ['quizzes.right', '→'],
+    ],
+  },
+  {
     title: 'desktop.goTo',
     rows: GO_KEYS.map(([letter, section]) => [`sections.${section}`, 'G', letter.toUpperCase()]),
   },
