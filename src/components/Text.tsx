@@ -45,6 +45,6 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });
