@@ -44,6 +44,14 @@ it('keeps text that was never uploaded when its record is erased elsewhere', asy
   expect([await b.names('techs'), await b.lostWords()]).toEqual([[], ['Unseen']]);
 });
 
+it('keeps uploaded text on the device that erased its record without seeing it', async () => {
+  const { a, b, tech } = await twoDevices();
+  await b.edit('techs', tech, { name: 'Unseen' });
+  await deleteForever(a, 'techs', tech);
+  await syncInTurn(b, a, b);
+  expect([await b.names('techs'), await a.lostWords()]).toEqual([[], ['Unseen']]);
+});
+
 describe.each(ORDERS)('when the %s device syncs first', (first) => {
   it('deletes a note with its game, restorably', async () => {
     const { a, b, game, gameId } = await twoDevices();

@@ -9,7 +9,7 @@ import type { Topic, Transaction } from './transaction';
 /** The topic that live queries of lost texts depend on. */
 export const LOST_TEXTS: Topic = 'local:lostTexts';
 
-/** A version of a record, written on this device, that a merge replaced. It never syncs. */
+/** A version of a record that lost a merge on this device. It never syncs. */
 export interface LostText {
   id: string;
   recordId: string;

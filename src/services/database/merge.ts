@@ -1,3 +1,4 @@
+import { wordsOf } from '../../domain/records';
 import { keepLostTexts, losesText } from './lostTexts';
 import type { Reader } from './reader';
 import type { Entry, OnProgress, StoredEntry } from './rows';
@@ -83,9 +84,22 @@ async function takeWinners(tx: Transaction, source: Source, pairs: Pair[]): Prom
   await markUnsettled(tx, unsettled);
 }
 
+/** Whether this device is about to erase, from the cloud, a version that it never saw. */
+function isErasedUnseen(pair: Pair): boolean {
+  const { theirs, ours } = pair;
+  if (!ours?.pending || ours.fields || wins('cloud', pair)) return false;
+  return wordsOf(theirs.type, theirs.fields ?? {}).length > 0;
+}
+
 /** Merges one page from the cloud. Call `settle` once the whole download is in. */
 export function mergeDownload(tx: Transaction, entries: readonly Entry[]): Promise<void> {
-  return inPairs(tx, entries, (pairs) => takeWinners(tx, 'cloud', pairs));
+  return inPairs(tx, entries, async (pairs) => {
+    await keepLostTexts(
+      tx,
+      pairs.filter(isErasedUnseen).map(({ theirs }) => theirs),
+    );
+    await takeWinners(tx, 'cloud', pairs);
+  });
 }
 
 /** What `mergeBackup` would do. It writes nothing. */
