@@ -106,6 +106,7 @@ test('the runner pauses, skips, chimes at each step and logs reps at the end', a
   await button(page, '+10 reps: Electrics').click();
   await setClock(page, 20);
   await button(page, 'Pause').click();
+  await expect(shown(page, 'Paused on step 1 of 2')).toBeVisible();
   await setClock(page, 500);
   await page.keyboard.press('ArrowUp');
   await expect(shown(page, '11 reps')).toBeVisible();

@@ -39,7 +39,7 @@ it('fills a Focus slot, reorders by screen reader and marks an item done', async
 
 it('adds a drill and counts reps', async () => {
   await launchWithGame();
-  await open('Training');
+  await open('Training', { part: 'drills' });
   await tap('Add drill');
   await type('Name', 'Electrics');
   await tap('Save');

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createStore } from 'zustand';
 import { RowCard } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { ChipChoice } from '../../components/Chip';
@@ -74,13 +75,16 @@ function TrainingPart<Name extends PartName>({ game, part, openId }: Props<Name>
   );
 }
 
+/** Closing a detail clears the address, and should leave the player in the same part. */
+const lastShown = createStore<PartName>(() => 'drills');
+
 export function TrainingScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useParams<'Training'>();
-  // Closing the detail pane clears the address, and should leave the player in the same part.
-  const [lastPart, setLastPart] = useState<PartName>('drills');
+  const [lastPart, setLastPart] = useState(lastShown.getState);
   const part = PART_NAMES.find((name) => name === params.part) ?? lastPart;
   if (part !== lastPart) setLastPart(part);
+  useEffect(() => lastShown.setState(part), [part]);
   return (
     <WithGame title={t('sections.Training')}>
       {(game) => <TrainingPart key={part} game={game} part={part} openId={params.id} />}
