@@ -45,4 +45,4 @@ export function SwipeBar({ enabled, onDismiss, style, children }: Props): ReactE
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexGrow: 1 } });
+const styles = StyleSheet.create({ bar: { flexGrow: 1, flexShrink: 1 } });

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../context/live';
 import { usePlayer } from '../../context/player';
 import type { Replay } from '../../services/studyQueue';
-import { goBack, navigationRef, useParams, go } from '../navigate';
+import { go, goBack, navigationRef, useParams } from '../navigate';
 import { Screen } from '../shared/Screen';
 import { WithRecord } from '../shared/WithRecord';
+import { QuickTagsSheet } from './notes/QuickTagsSheet';
 import { useHasPicture } from './player/useHasPicture';
 import { useOpenVideo } from './player/useOpenVideo';
 import { usePlayerKeys } from './player/usePlayerKeys';
@@ -22,9 +24,18 @@ function minimize(): void {
 
 function ReplayStudy({ replay }: { replay: Replay }): ReactElement {
   const { t } = useTranslation();
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useState<'replay' | 'tags' | null>(null);
+  const game = useRecord('games', replay.gameId);
   const hasPicture = useHasPicture(replay);
-  const actionsFor = useReplayActions({ onEdit: () => setEditing(true), onDeleted: goBack });
+  const actionsFor = useReplayActions({
+    onEdit: () => setEditing('replay'),
+    onDeleted: goBack,
+    extra: {
+      icon: 'pricetags-outline',
+      label: t('replayTags.edit'),
+      onPress: () => setEditing('tags'),
+    },
+  });
   useOpenVideo(replay);
   usePlayerKeys(useIsFocused() && hasPicture, minimize);
   return (
@@ -36,7 +47,10 @@ function ReplayStudy({ replay }: { replay: Replay }): ReactElement {
       menu={actionsFor(replay)}
     >
       <ReplayDesk replay={replay} />
-      {editing && <ReplaySheet replay={replay} onClose={() => setEditing(false)} />}
+      {editing === 'replay' && <ReplaySheet replay={replay} onClose={() => setEditing(null)} />}
+      {editing === 'tags' && game && (
+        <QuickTagsSheet game={game} onClose={() => setEditing(null)} />
+      )}
     </Screen>
   );
 }

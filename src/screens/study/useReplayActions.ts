@@ -17,10 +17,16 @@ import { STATUS_LOOKS } from './queue/statusLooks';
 interface Options {
   onEdit: (replay: Replay) => void;
   onDeleted?: () => void;
+  /** A screen's own action, listed after Edit. */
+  extra?: Action;
 }
 
 /** A replay's menu, in the queue and on its own screen. */
-export function useReplayActions({ onEdit, onDeleted }: Options): (replay: Replay) => Action[] {
+export function useReplayActions({
+  onEdit,
+  onDeleted,
+  extra,
+}: Options): (replay: Replay) => Action[] {
   const { t } = useTranslation();
   const store = useStore();
   const write = useWrite();
@@ -44,6 +50,7 @@ export function useReplayActions({ onEdit, onDeleted }: Options): (replay: Repla
         onPress: () => write((tx) => tx.update('replays', id, { status })),
       })),
       { icon: 'create-outline', label: t('queue.edit'), onPress: () => onEdit(replay) },
+      extra ?? null,
       {
         icon: 'copy-outline',
         label: t('replay.copy'),

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
@@ -13,7 +13,6 @@ import { saveReplayNote } from '../../../services/replays';
 import type { Replay } from '../../../services/studyQueue';
 import { useHasPicture } from '../player/useHasPicture';
 import type { NoteStart } from './NoteEditor';
-import { QuickTagsSheet } from './QuickTagsSheet';
 
 interface Props {
   game: Game;
@@ -28,7 +27,6 @@ export function NoteButtons({ game, replay, keys, onWrite }: Props): ReactElemen
   const write = useWrite();
   const hasPicture = useHasPicture(replay);
   const timeSec = usePlayer((player) => Math.floor(player.time));
-  const [editingTags, setEditingTags] = useState(false);
   const time = formatTimecode(timeSec);
   const tags = quickTagsOf(game);
 
@@ -59,13 +57,7 @@ export function NoteButtons({ game, replay, keys, onWrite }: Props): ReactElemen
         {tags.map((tag) => (
           <Chip key={tag} label={tagLabel(tag, t)} onPress={() => stamp(tag)} />
         ))}
-        <Chip
-          icon="create-outline"
-          aria-label={t('replayTags.edit')}
-          onPress={() => setEditingTags(true)}
-        />
       </ChipRow>
-      {editingTags && <QuickTagsSheet game={game} onClose={() => setEditingTags(false)} />}
     </>
   );
 }

@@ -36,7 +36,7 @@ export function Timeline({ replayId }: { replayId: string }): ReactElement {
     caption = loop.end
       ? t('video.looping', { start, end: formatTimecode(loop.end) })
       : t('video.loopingFrom', { start });
-  } else if (frameRate && !playing && time > 0) {
+  } else if (frameRate && !playing && time % 1 > 0) {
     caption = t('video.frame', { frame: frameAt(time % 1, frameRate) });
   }
 
