@@ -12,7 +12,7 @@ export interface VideoLink {
 
 type Video = Omit<VideoLink, 'startSec'>;
 
-export const LINK_LIMIT = 4000;
+const LINK_LIMIT = 4000;
 const LATEST_START = 1_000_000;
 const YOUTUBE_HOST = /(^|\.)(youtube\.com|youtube-nocookie\.com|youtu\.be)$/;
 const TWITCH_HOST = /(^|\.)twitch\.tv$/;

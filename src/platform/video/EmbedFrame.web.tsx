@@ -19,6 +19,8 @@ export function EmbedFrame({ page, label, onMessage, ref }: EmbedFrameProps): Re
       title={label}
       srcDoc={page(location.origin)}
       allow="autoplay *; encrypted-media *; fullscreen *"
+      // A click on the video takes the keyboard with it, and the app's keys would stay dead.
+      onMouseLeave={(event) => event.currentTarget.blur()}
       style={{ width: '100%', height: '100%', border: 0 }}
     />
   );

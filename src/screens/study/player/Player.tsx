@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lazyPart } from '../../../components/lazyPart';
 import { useChrome } from '../../../context/chrome';
 import { useRecord } from '../../../context/live';
 import { usePlayer, type Session } from '../../../context/player';
-import { closePlayer } from '../../../context/playerActions';
+import { closePlayer, togglePlay } from '../../../context/playerActions';
 import { linkOf } from '../../../domain/replays/videoLink';
 import { EMBED_MIN_SIZE } from '../../../domain/replays/youTubeEmbed';
 import { radius, space } from '../../../styles/theme';
@@ -83,6 +83,14 @@ export function Player({ session }: { session: Session }): ReactElement | null {
             ]}
           >
             {!failed && <Picture session={session} link={link} label={replay.title} />}
+            {!!stage && !embed && (
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                style={StyleSheet.absoluteFill}
+                onPress={togglePlay}
+              />
+            )}
           </View>
           {!stage && (
             <MiniControls

@@ -7,7 +7,8 @@ import { keepProgress, type Progress } from '../../../services/replays';
 const SAVE_EVERY_SEC = 5;
 
 function progressOf({ time, playing, ended }: PlayerState, before: Progress): Progress {
-  const reached = ended ? 'done' : (before.reached ?? (playing ? 'watching' : undefined));
+  const begun = before.reached ?? (playing ? 'watching' : undefined);
+  const reached = begun && ended ? 'done' : begun;
   return { positionSec: ended ? 0 : Math.floor(time), reached };
 }
 
@@ -20,9 +21,11 @@ export function useKeptProgress(session: Session): void {
     const saveIfMoved = (seconds: number): void => {
       const moved = Math.abs(Number(latest.positionSec) - Number(saved.positionSec));
       if (moved < seconds && latest.reached === saved.reached) return;
+      // A status is stored once, so that one set by hand afterwards stands.
+      const news = latest.reached === saved.reached ? { positionSec: latest.positionSec } : latest;
       saved = latest;
       // A lost position is not worth interrupting the video for.
-      store.write((tx) => keepProgress(tx, session.replayId, latest)).catch(() => undefined);
+      store.write((tx) => keepProgress(tx, session.replayId, news)).catch(() => undefined);
     };
     const unsubscribe = usePlayer.subscribe((player, before) => {
       if (player.session !== session) return;
