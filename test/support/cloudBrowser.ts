@@ -1,11 +1,11 @@
-import { addressIn } from '../../dev/emulators/player';
+import { gatewayAddress } from '../../dev/emulators/player';
 import { button, expect, field, seed, shown, test as base } from './browser';
 
 export { uniqueEmail } from '../../dev/emulators/player';
 
 /** Tells the dev entry in this browser profile where the emulators are. */
 export async function withEmulators(context) {
-  const gateway = addressIn('EMULATOR_GATEWAY');
+  const gateway = gatewayAddress();
   await context.addInitScript((address) => (globalThis.hitstopGateway = address), gateway);
 }
 
