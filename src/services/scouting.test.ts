@@ -36,7 +36,7 @@ async function scouted() {
 it('keeps a rival’s habits apart from my mistakes and from other players of their character', async () => {
   const { bodies, ...rival } = await scouted();
   expect(await bodies(rival, 'habits')).toEqual(['an unnamed Paul', 'by handle', 'by profile', '']);
-  expect(await bodies(rival, 'others')).toEqual(['another Paul', 'my drop']);
+  expect(await bodies(rival, 'others')).toEqual(['another Paul', 'my drop', 'untagged']);
 });
 
 it('gathers a character’s habits from everyone who played it', async () => {

@@ -30,7 +30,7 @@ export async function replaysAbout(
     .sort((a, b) => b.createdAt - a.createdAt);
 }
 
-/** Tagged notes from the replays about an opponent: written ones first, then the newest. */
+/** Notes from the replays about an opponent: written ones first, then tagged, then the newest. */
 export async function scoutedNotes(
   db: Reader,
   gameId: string,
@@ -44,10 +44,12 @@ export async function scoutedNotes(
   const tags = columnOf('replayNotes', 'tags');
   const { sql, params } = sourceOf('replayNotes', { where: { replayId: [...titles.keys()] } });
   const rows = await db.sql<Row>(
-    `SELECT ${ROW_COLUMNS} ${sql} AND json_array_length(${tags}) > 0
+    `SELECT ${ROW_COLUMNS} ${sql}
        AND ? = (parent_id IN (SELECT value FROM json_each(?))
                 AND ? IN (SELECT value FROM json_each(${tags})))
-     ORDER BY ${columnOf('replayNotes', 'body')} = '', created_at DESC, sort_key LIMIT ?`,
+     ORDER BY ${columnOf('replayNotes', 'body')} = '', json_array_length(${tags}) = 0,
+       created_at DESC, sort_key
+     LIMIT ?`,
     [
       ...params,
       Number(kind === 'habits'),

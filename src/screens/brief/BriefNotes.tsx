@@ -57,7 +57,7 @@ export function Habits({ match }: { match: Match }): ReactElement {
   );
 }
 
-/** Tagged replay notes that are not this opponent's own habits: missed punishes, drops and so on. */
+/** Replay notes that are not this opponent's own habits: missed punishes, drops and so on. */
 export function ReplayLessons({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const { items, more } = useScouted(match, 'others', 3);
