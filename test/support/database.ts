@@ -1,22 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import Database from 'better-sqlite3';
+import { sqliteDriver } from '../../dev/sqliteDriver';
 import { declarationOf } from '../../src/domain/records';
 import { Store } from '../../src/services/database/store';
 
-/** Real SQLite behind the app's driver interface. */
-export function sqliteDriver(file = ':memory:') {
-  const db = new Database(file);
-  return {
-    db,
-    exec: async (script) => void db.exec(script),
-    query: async (sql, params = []) => {
-      const statement = db.prepare(sql);
-      if (statement.reader) return statement.all(...params).map((row) => ({ ...row }));
-      statement.run(...params);
-      return [];
-    },
-  };
-}
+export { sqliteDriver };
 
 export function openTestStore({ now = () => Date.now(), driver = sqliteDriver() } = {}) {
   return Store.open(driver, { newId: randomUUID, now });
