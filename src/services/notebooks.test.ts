@@ -1,4 +1,5 @@
 import { storeWithGame } from '../../test/support/database';
+import { mergeDownload } from './database/merge';
 import { Draft } from './draft';
 import { notebookAsMarkdown, pageDraftName, saveAcrossPages, savePage } from './notebooks';
 
@@ -11,19 +12,26 @@ async function withPages() {
   const download = (body) =>
     store.write(async (tx) => {
       const entry = (await tx.entriesById([id])).get(id);
-      await tx.put([{ ...entry, authored: false, fields: { ...entry.fields, body } }]);
+      await mergeDownload(tx, [
+        { ...entry, updatedAt: entry.updatedAt + 1, fields: { ...entry.fields, body } },
+      ]);
     });
-  const save = (body, base) => store.write((tx) => savePage(tx, id, { body, base }));
+  const save = (body, base, lastSaved) =>
+    store.write((tx) => savePage(tx, id, { body, base, lastSaved }));
   return { store, notebook, id, bodies, download, save };
 }
 
-it('keeps a version that arrived during the typing as the next page, once', async () => {
-  const { bodies, download, save } = await withPages();
-  await download('theirs');
-  await save('mine', 'first');
-  await save('mine, longer', 'first');
-  expect(await bodies()).toEqual(['mine, longer', 'theirs', 'last']);
-});
+it.each(['first', ''])(
+  'keeps a version that arrives while %j is typed over, once',
+  async (base) => {
+    const { bodies, download, save } = await withPages();
+    await save(base, 'first');
+    await download('theirs');
+    await save('mine', base);
+    await save('mine, longer', base, 'mine');
+    expect(await bodies()).toEqual(['mine, longer', 'theirs', 'last']);
+  },
+);
 
 it('simply edits a downloaded page that the player has seen', async () => {
   const { bodies, download, save } = await withPages();
@@ -34,11 +42,12 @@ it('simply edits a downloaded page that the player has seen', async () => {
 
 it('saves a page at the limit, refuses one over it, and splits it on request', async () => {
   const { store, id, bodies, save } = await withPages();
-  await save('x'.repeat(20_000), 'first');
+  const base = 'x'.repeat(20_000);
+  await save(base, 'first');
   const body = 'A line of notes.\n'.repeat(2500);
-  await expect(save(body, '')).rejects.toMatchObject({ fields: { body: {} } });
+  await expect(save(body, base)).rejects.toMatchObject({ fields: { body: {} } });
 
-  await store.write((tx) => saveAcrossPages(tx, id, { body, base: '' }));
+  await store.write((tx) => saveAcrossPages(tx, id, { body, base }));
   expect(await bodies()).toHaveLength(4);
   expect((await bodies()).join('')).toBe(`${body}last`);
 });

@@ -21,6 +21,8 @@ export interface PageOutline {
 export interface PageEdit {
   body: string;
   base: string;
+  /** What the same editor saved last, which can be newer than `base`. */
+  lastSaved?: string;
 }
 
 export const pageDraftName = (pageId: string): string => `page:${pageId}`;
@@ -72,20 +74,19 @@ async function insertAfter(
 export async function savePage(
   tx: Transaction,
   id: string,
-  { body, base }: PageEdit,
+  { body, base, lastSaved }: PageEdit,
 ): Promise<{ page: NotebookPage; keptOther: boolean }> {
-  const stored = (await tx.entriesById([id])).get(id);
+  const other = (await tx.get('notebookPages', id))?.body ?? '';
   const page = await tx.update('notebookPages', id, { body });
-  const other = String(stored?.fields?.body);
-  const keptOther = !stored?.authored && ![base, body, ''].includes(other);
+  const keptOther = ![base, lastSaved, body, ''].includes(other);
   if (keptOther) await insertAfter(tx, page, [other]);
   return { page, keptOther };
 }
 
 /** Saves text that is over the limit, by going on in as many new pages as it takes. */
-export const saveAcrossPages: typeof savePage = async (tx, id, { body, base }) => {
-  const [first = '', ...rest] = splitIntoPages(body, PAGE_LIMIT);
-  const saved = await savePage(tx, id, { body: first, base });
+export const saveAcrossPages: typeof savePage = async (tx, id, edit) => {
+  const [first = '', ...rest] = splitIntoPages(edit.body, PAGE_LIMIT);
+  const saved = await savePage(tx, id, { ...edit, body: first });
   await insertAfter(tx, saved.page, rest);
   return saved;
 };

@@ -34,7 +34,7 @@ const receive = (page, id, body) =>
     async (tx, theirs) => {
       const mine = (await tx.entriesById([theirs.id])).get(theirs.id);
       const fields = { ...mine.fields, body: theirs.body };
-      await tx.put([{ ...mine, fields, authored: false, updatedAt: mine.updatedAt + 1 }]);
+      await tx.put([{ ...mine, fields, updatedAt: mine.updatedAt + 1 }]);
     },
     { id, body },
   );

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { describeError, showToast } from '../../context/toasts';
 import { useDraft } from '../../context/useDraft';
 import { PAGE_LIMIT } from '../../domain/records/notes';
@@ -33,6 +33,7 @@ export function usePageText(page: NotebookPage, editing: boolean): PageText {
   const { edit } = draft.typed;
   const [saved, setSaved] = useState<NotebookPage>();
   const [failure, setFailure] = useState<string>();
+  const lastSaved = useRef<string>(undefined);
 
   const caughtUp = !!saved && page.updatedAt >= saved.updatedAt;
   if (caughtUp && !editing && !edit) setSaved(undefined);
@@ -42,9 +43,12 @@ export function usePageText(page: NotebookPage, editing: boolean): PageText {
   const commit = (write: typeof savePage): void => {
     draft
       .commit(async (tx, typed) => {
-        const result = typed.edit && (await write(tx, page.id, typed.edit));
+        const result =
+          typed.edit && (await write(tx, page.id, { ...typed.edit, lastSaved: lastSaved.current }));
+        if (!result) return undefined;
+        lastSaved.current = result.page.body;
         // Held before the draft lets go, or the input would flash the old text and lose its caret.
-        if (result) setSaved(result.page);
+        setSaved(result.page);
         return result;
       })
       .then(
