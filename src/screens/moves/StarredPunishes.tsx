@@ -39,7 +39,9 @@ function PunishLine({ punish, safeLimit, character }: LineProps): ReactElement {
   return (
     <RowButton style={styles.line} onPress={() => go('Move', { id: move.id })}>
       <Inline style={styles.theirs}>
-        <Text variant="mono">{move.input}</Text>
+        <Text variant="mono" style={styles.input}>
+          {move.input}
+        </Text>
         <FrameBadge move={move} safeLimit={safeLimit} />
       </Inline>
       <Inline style={styles.mine}>
@@ -126,6 +128,7 @@ export function StarredPunishes({
 
 const styles = StyleSheet.create({
   line: { flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
-  theirs: { flexGrow: 1, flexShrink: 1, flexBasis: 135, justifyContent: 'space-between' },
+  theirs: { flexGrow: 1, flexShrink: 1, flexBasis: 135 },
+  input: { flex: 1, minWidth: 40 },
   mine: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -3,7 +3,7 @@ import type { Clause } from '../database/query';
 import type { Reader } from '../database/reader';
 import type { Entry } from '../database/rows';
 
-const BATCH = 300;
+const BATCH = 60;
 
 export interface Wanted {
   types: readonly RecordType[];
