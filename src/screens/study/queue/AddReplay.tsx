@@ -13,16 +13,16 @@ import { droppedVideo } from '../../../platform/video/videoFiles';
 import { useAttachVideo, useVideoPicker } from '../useVideoFiles';
 import { ReplaySheet } from './ReplaySheet';
 
-/** Takes a pasted link, a picked file or dropped ones, and asks for each one's details. */
+/** Takes a pasted link, or a picked or dropped file, and asks for its details. */
 export function AddReplay({ gameId }: { gameId: string }): ReactElement {
   const { t } = useTranslation();
   const draft = useDraft<{ text: string }>(`replayLink:${gameId}`);
   const [error, setError] = useState<string>();
   const [link, setLink] = useState<VideoLink | null>(null);
-  const [[video, ...laterVideos], setVideos] = useState<PickedVideo[]>([]);
-  const picker = useVideoPicker((picked) => setVideos([picked]));
+  const [video, setVideo] = useState<PickedVideo | null>(null);
+  const picker = useVideoPicker(setVideo);
   const attach = useAttachVideo();
-  useDroppedFiles('video', (files) => setVideos(files.flatMap((file) => droppedVideo(file) ?? [])));
+  useDroppedFiles('video', ([file]) => file && setVideo(droppedVideo(file)));
 
   const { text = '' } = draft.typed;
   const addLink = (): void => {
@@ -69,10 +69,10 @@ export function AddReplay({ gameId }: { gameId: string }): ReactElement {
       )}
       {video && !link && (
         <ReplaySheet
-          key={laterVideos.length}
+          key={video.name}
           replay={{ gameId, source: 'localFile', uri: video.name, startSec: 0 }}
           onSaved={({ id }) => attach(id, video)}
-          onClose={() => setVideos(laterVideos)}
+          onClose={() => setVideo(null)}
         />
       )}
     </Card>
