@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { Refusal } from '../../src/domain/refusal';
-import en from '../../src/locales/en';
+import en from '../../src/locales/en.json';
 import { inspectFrames } from './frames';
 import { inspectLink } from './link';
 

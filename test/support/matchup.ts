@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import en from '../../src/locales/en';
+import en from '../../src/locales/en.json';
 import { storeWithGame } from './database';
 import { addTables, TABLES } from './moveTables';
 
