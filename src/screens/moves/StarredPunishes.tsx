@@ -42,7 +42,7 @@ function PunishLine({ punish, safeLimit, character }: LineProps): ReactElement {
         <Text variant="mono" style={styles.input}>
           {move.input}
         </Text>
-        <FrameBadge move={move} safeLimit={safeLimit} />
+        <FrameBadge move={{ onBlock: move.onBlock, onBlockText: '' }} safeLimit={safeLimit} />
       </Inline>
       <Inline style={styles.mine}>
         <View accessible role="img" aria-label={t('punishes.answeredBy')}>
