@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
@@ -31,6 +31,8 @@ export function SearchScreen(): ReactElement {
   const tooLong = text.length > QUERY_LIMIT;
   const results = useSearch({ ...extent, query: tooLong ? '' : text.trim() });
   const field = useRef<TextInput>(null);
+  // react-native-web rewinds the caret just after `autoFocus`, which scrambles a quick first key.
+  useEffect(() => field.current?.focus(), []);
   useShortcuts({ '$mod+k': () => field.current?.focus() }, useIsFocused());
 
   const change = (typed: string): void => {
@@ -51,7 +53,7 @@ export function SearchScreen(): ReactElement {
       <Column style={styles.top}>
         <SearchField
           ref={field}
-          autoFocus
+          autoFocus={Platform.OS !== 'web'}
           label={t('searchAll.label')}
           value={text}
           onChange={change}
