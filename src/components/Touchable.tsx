@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { size } from '../styles/theme';
 import { makeStyles } from '../styles/useTheme';
+import { useAimedTap } from './useAimedTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -32,7 +33,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={useAimedTap(onPress)}
       onKeyDown={pressOnSpace}
       style={({ pressed, hovered }) => [
         styles.target,

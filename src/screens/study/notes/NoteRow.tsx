@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useAimedTap } from '../../../components/useAimedTap';
 import { usePlayer } from '../../../context/player';
 import { seek } from '../../../context/playerActions';
 import { tagLabel } from '../../../domain/quickTags';
@@ -51,7 +52,7 @@ export const NoteRow = memo(function NoteRow({
       accessible={false}
       tabIndex={-1}
       style={({ pressed, hovered }) => [styles.row, (pressed || hovered) && styles.touched]}
-      onPress={watch}
+      onPress={useAimedTap(watch)}
     >
       <Touchable
         aria-label={t('replay.goTo', { time })}

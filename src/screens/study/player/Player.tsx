@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lazyPart } from '../../../components/lazyPart';
+import { useAimedTap } from '../../../components/useAimedTap';
 import { useChrome } from '../../../context/chrome';
 import { useRecord } from '../../../context/live';
 import { usePlayer, type Session } from '../../../context/player';
@@ -46,6 +47,7 @@ export function Player({ session }: { session: Session }): ReactElement | null {
     if (replay === null) closePlayer();
   }, [replay]);
   useKeptProgress(session);
+  const tapPicture = useAimedTap(togglePlay);
 
   const link = linkOf(session);
   if (!replay || link?.kind === 'twitch' || (failed && stage)) return null;
@@ -88,7 +90,7 @@ export function Player({ session }: { session: Session }): ReactElement | null {
                 accessible={false}
                 tabIndex={-1}
                 style={StyleSheet.absoluteFill}
-                onPress={togglePlay}
+                onPress={tapPicture}
               />
             )}
           </View>
