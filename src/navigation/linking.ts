@@ -11,12 +11,18 @@ const addresses = {
   screens: Object.fromEntries(ROUTE_NAMES.map((name) => [name, ROUTES[name].path])),
 };
 
+/** The screen at an address, or else Home. A parameter that is blank or repeated is dropped. */
+function readAddress(path: string): { name: string; params?: object } {
+  const { name = 'Home', params } = getStateFromPath(path, addresses)?.routes[0] ?? {};
+  const texts = Object.entries(params ?? {}).filter(([, value]) => typeof value === 'string');
+  return { name, params: params && Object.fromEntries(texts) };
+}
+
 /** An address names a screen and not a tab: any tab can show any screen. */
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['hitstop://'],
   getStateFromPath(path) {
-    const route = getStateFromPath(path, addresses)?.routes[0] ?? { name: 'Home' };
-    const { name, params } = route;
+    const { name, params } = readAddress(path);
     return { routes: [{ name: tabOf(name as RouteName), state: { routes: [{ name, params }] } }] };
   },
   getPathFromState(state) {
