@@ -7,6 +7,7 @@ import { useActiveGame, useGames } from '../../context/games';
 import type { Game } from '../../services/games';
 import { MergeGamesOffer } from '../account/MergeGamesOffer';
 import { Screen } from '../shared/Screen';
+import { useEditing } from '../shared/useEditing';
 import { FirstGamePrompt } from '../shared/WithGame';
 import { GameCard } from './GameCard';
 import { GameSheet } from './GameSheet';
@@ -16,14 +17,14 @@ export function GamesScreen(): ReactElement {
   const games = useGames();
   const active = useActiveGame();
   const remove = useDelete();
-  const [editing, setEditing] = useState<{ id?: string } | null>(null);
+  const sheet = useEditing(games);
   const [deleting, setDeleting] = useState<Game | null>(null);
 
   return (
     <Screen
       anyGame
       title={t('sections.Games')}
-      actions={[{ icon: 'add', label: t('games.add'), onPress: () => setEditing({}) }]}
+      actions={[{ icon: 'add', label: t('games.add'), onPress: sheet.add }]}
     >
       <CardList
         separate
@@ -34,17 +35,12 @@ export function GamesScreen(): ReactElement {
           <GameCard
             game={game}
             active={game.id === active?.id}
-            onEdit={() => setEditing(game)}
+            onEdit={() => sheet.edit(game)}
             onDelete={() => setDeleting(game)}
           />
         )}
       />
-      {editing && (
-        <GameSheet
-          game={games?.find(({ id }) => id === editing.id)}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {sheet.open && <GameSheet game={sheet.item} onClose={sheet.close} />}
       {deleting && (
         <ConfirmSheet
           title={t('games.deleteTitle', { name: deleting.name })}

@@ -13,9 +13,9 @@ import { useStore } from '../../context/workspace';
 import type { Character } from '../../services/characters';
 import type { Game } from '../../services/games';
 import { matchupAsMarkdown } from '../../services/matchupExport';
-import type { MatchupNote } from '../../services/matchups';
 import { exportMarkdown } from '../shared/exportMarkdown';
 import { Screen } from '../shared/Screen';
+import { useEditing } from '../shared/useEditing';
 import { DeleteCharacterSheet } from './DeleteCharacterSheet';
 import { MatchupCard } from './MatchupCard';
 import { MatchupNoteSheet } from './MatchupNoteSheet';
@@ -44,12 +44,12 @@ export function MatchupScreen({ game, opponent, noteId }: Props): ReactElement {
   const { items, more, filters } = useMatchupNotes(opponent, noteId);
   const [part, setPart] = useState<(typeof PARTS)[number]>('notes');
   const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
-  const [writing, setWriting] = useState<{ note?: MatchupNote } | null>(null);
+  const writing = useEditing(items);
 
   const addNote: Action = {
     icon: 'add',
     label: t('matchups.addNote'),
-    onPress: () => setWriting({}),
+    onPress: writing.add,
   };
   const showAll = (): void => filters.choose({ tag: undefined, myCharacterId: undefined });
   const makeMain: Action = {
@@ -115,17 +115,17 @@ export function MatchupScreen({ game, opponent, noteId }: Props): ReactElement {
           </>
         }
         renderRow={(note) => (
-          <NoteCard note={note} marked={note.id === noteId} onEdit={() => setWriting({ note })} />
+          <NoteCard note={note} marked={note.id === noteId} onEdit={() => writing.edit(note)} />
         )}
       />
-      {writing && (
+      {writing.open && (
         <MatchupNoteSheet
           gameId={gameId}
           opponentId={id}
           myCharacterId={filters.myCharacterId}
-          note={items?.find((note) => note.id === writing.note?.id) ?? writing.note}
-          onSaved={() => !writing.note && showAll()}
-          onClose={() => setWriting(null)}
+          note={writing.item}
+          onSaved={() => !writing.item && showAll()}
+          onClose={writing.close}
         />
       )}
       {sheet === 'rename' && (

@@ -17,6 +17,7 @@ import { space } from '../../styles/theme';
 import { go } from '../navigate';
 import { LiveText } from '../shared/LiveText';
 import { Screen } from '../shared/Screen';
+import { useEditing } from '../shared/useEditing';
 import { PlayerReplays } from './PlayerReplays';
 import { ProfileSheet } from './ProfileSheet';
 import { ResultButtons } from './ResultButtons';
@@ -49,12 +50,12 @@ export function PlayerScreen({ game, player }: { game: Game; player: Profile }):
   const write = useWrite();
   const mains = useMains(game.id, player);
   const [editing, setEditing] = useState(false);
-  const [logging, setLogging] = useState<{ set?: RivalSet } | null>(null);
   const { id: profileId, isRival } = player;
   const history = usePaged(['sets', profileId], ['rivalSets'], (db, limit) =>
     db.list('rivalSets', { where: { profileId }, descending: true, limit }),
   );
   const sets = isRival ? history.items : [];
+  const logging = useEditing(sets);
   const edit = (): void => setEditing(true);
   const makeRival = (): void =>
     write((tx) => tx.update('playerProfiles', profileId, { isRival: true }));
@@ -70,7 +71,7 @@ export function PlayerScreen({ game, player }: { game: Game; player: Profile }):
       </Scoreboard>
       <Inline wrap gap={space.gap}>
         {isRival ? (
-          <Button grow icon="add" label={t('rivalry.logSet')} onPress={() => setLogging({})} />
+          <Button grow icon="add" label={t('rivalry.logSet')} onPress={logging.add} />
         ) : (
           <Button grow icon="trophy-outline" label={t('players.makeRival')} onPress={makeRival} />
         )}
@@ -113,17 +114,17 @@ export function PlayerScreen({ game, player }: { game: Game; player: Profile }):
         items={sets}
         initialNumToRender={6}
         onEndReached={history.more}
-        renderRow={(set) => <SetRow set={set} onPress={() => setLogging({ set })} />}
+        renderRow={(set) => <SetRow set={set} onPress={() => logging.edit(set)} />}
       />
       {editing && (
         <ProfileSheet gameId={game.id} profile={player} onClose={() => setEditing(false)} />
       )}
-      {logging && (
+      {logging.open && (
         <SetSheet
           gameId={game.id}
           profileId={profileId}
-          set={sets?.find(({ id }) => id === logging.set?.id) ?? logging.set}
-          onClose={() => setLogging(null)}
+          set={logging.item}
+          onClose={logging.close}
         />
       )}
     </Screen>

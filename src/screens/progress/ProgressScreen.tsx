@@ -17,6 +17,7 @@ import type { Game } from '../../services/games';
 import { listSteps, standingsOf, type Standings } from '../../services/progress';
 import { size, space } from '../../styles/theme';
 import { Screen } from '../shared/Screen';
+import { useEditing } from '../shared/useEditing';
 import { WithGame } from '../shared/WithGame';
 import { ChartCard } from './ChartCard';
 import { RankLogCard } from './RankLogCard';
@@ -31,14 +32,13 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
   const { t } = useTranslation();
   const roomy = useWindowDimensions().width >= ROOMY;
   const [filter, setFilter] = useState<Ladder['character']>();
-  const [editingId, setEditingId] = useState<string>();
   const { latest, lastLogged } = standings;
   const filtered = latest.find(({ character }) => character === filter);
   const ladder = { gameId: game.id, character: filtered?.character };
   const history = usePaged(['rankHistory', ladder], ['rankEntries'], async (db, limit) =>
     (await listSteps(db, ladder, { limit })).reverse(),
   );
-  const editing = history.items?.find(({ id }) => id === editingId);
+  const sheet = useEditing(history.items);
   const model = filtered ?? lastLogged;
 
   const onSaved = (entry: RankEntry): void => {
@@ -86,7 +86,7 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
           initialNumToRender={5}
           onEndReached={history.more}
           renderRow={(step) => (
-            <Touchable style={styles.row} onPress={() => setEditingId(step.id)}>
+            <Touchable style={styles.row} onPress={() => sheet.edit(step)}>
               <StepSummary step={step} />
               {!!step.note && <Text variant="small">{step.note}</Text>}
             </Touchable>
@@ -98,7 +98,7 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
           <Page>{form}</Page>
         </View>
       )}
-      {editing && <RankSheet entry={editing} onClose={() => setEditingId(undefined)} />}
+      {sheet.item && <RankSheet entry={sheet.item} onClose={sheet.close} />}
     </View>
   );
 }

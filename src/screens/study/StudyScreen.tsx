@@ -10,6 +10,7 @@ import { listQueue, type QueueFilter, type Replay } from '../../services/studyQu
 import { size, space } from '../../styles/theme';
 import { useIsWide } from '../../styles/useTheme';
 import { Screen } from '../shared/Screen';
+import { useEditing } from '../shared/useEditing';
 import { WithGame } from '../shared/WithGame';
 import { AddReplay } from './queue/AddReplay';
 import { QueueFilters } from './queue/QueueFilters';
@@ -24,13 +25,13 @@ function StudyQueue({ gameId }: { gameId: string }): ReactElement {
   const files = useReplayFiles();
   const [filter, setFilter] = useState<QueueFilter>({});
   const [menuFor, setMenuFor] = useState<Replay | null>(null);
-  const [editing, setEditing] = useState<Replay | null>(null);
-  const actionsFor = useReplayActions({ onEdit: setEditing });
   const { items, more } = usePaged(
     ['queue', gameId, filter],
     ['replays', 'replayNotes'],
     (db, limit) => listQueue(db, gameId, filter, limit),
   );
+  const sheet = useEditing<Replay>(items);
+  const actionsFor = useReplayActions({ onEdit: sheet.edit });
   useEffect(() => void files.sweep().catch(showError), [files]);
 
   const filtered = Object.values(filter).some(Boolean);
@@ -71,7 +72,7 @@ function StudyQueue({ gameId }: { gameId: string }): ReactElement {
           onClose={() => setMenuFor(null)}
         />
       )}
-      {editing && <ReplaySheet replay={editing} onClose={() => setEditing(null)} />}
+      {sheet.item && <ReplaySheet replay={sheet.item} onClose={sheet.close} />}
     </Screen>
   );
 }
