@@ -17,7 +17,7 @@ interface Props<Item> {
 
 /**
  * Cards that the player puts in order: by dragging a handle, with the arrow keys on it, or from
- * the menu that it opens. It does not scroll, so it goes inside a `Page` or a `Sheet`.
+ * the menu that it opens. It does not scroll, so it goes inside a `Page`.
  */
 export function ReorderList<Item extends { id: string }>({
   items,

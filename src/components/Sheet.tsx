@@ -1,17 +1,20 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { DOUBLE_TAP_MS } from '../config/timing';
 import { radius, space } from '../styles/theme';
 import { makeStyles, useIsWide } from '../styles/useTheme';
 import { useReturnFocus } from '../platform/useReturnFocus';
 import { IconButton } from './Button';
 import { Inline } from './Layout';
+import { useSheetTurn } from './openSheets';
+import { SheetToast } from './SheetToast';
 import { Text } from './Text';
+import { useAimedTap } from './useAimedTap';
 
-export interface SheetProps {
+interface Props {
   title: string;
   /** Left out, the sheet cannot be dismissed. */
   onClose?: () => void;
@@ -20,31 +23,34 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-const useOpenCount = create(() => 0);
-
-export const useAnySheetOpen = (): boolean => useOpenCount((count) => count > 0);
+/** A screen that Back leaves may stay mounted, and its sheet must not hang over the next one. */
+function useCloseWithScreen(onClose: Props['onClose']): void {
+  const screen = useContext(NavigationContext);
+  useEffect(() => onClose && screen?.addListener('blur', () => onClose()), [screen, onClose]);
+}
 
 /** A dialog: a bottom sheet on phones, centred on wide screens. It shows while it is mounted. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  const visible = useSheetTurn();
   useReturnFocus();
+  useCloseWithScreen(onClose);
 
   // The second half of a double tap lands on the backdrop, and must not close what the first opened.
   const openedAt = useRef(0);
   useEffect(() => {
     openedAt.current = Date.now();
-    useOpenCount.setState((count) => count + 1);
-    return () => useOpenCount.setState((count) => count - 1);
   }, []);
-  const closeFromBackdrop = (): void => {
+  const closeFromBackdrop = useAimedTap(() => {
     if (Date.now() - openedAt.current > DOUBLE_TAP_MS) onClose?.();
-  };
+  });
 
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -77,6 +83,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             </Inline>
           )}
         </View>
+        <SheetToast />
       </KeyboardAvoidingView>
     </Modal>
   );

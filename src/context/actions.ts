@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 import { DOUBLE_TAP_MS } from '../config/timing';
 import type { RecordType } from '../domain/records';
 import type { Transaction } from '../services/database/transaction';
-import { showError, showToast } from './toasts';
+import { offerUndo, showError } from './toasts';
 import { useStore } from './workspace';
 
 interface WriteOptions<Result> {
@@ -39,10 +39,11 @@ export function useDelete(): (type: RecordType, id: string, onDone?: () => void)
   const write = useWrite();
   return useCallback(
     (type, id, onDone) => {
-      const undo = { label: t('common.undo'), onPress: () => write((tx) => tx.restore(type, id)) };
+      const undo = (): void => write((tx) => tx.restore(type, id));
       write((tx) => tx.remove(type, id), {
+        once: id,
         onDone: () => {
-          showToast(t('common.deleted', { kind: t(`kinds.${type}`) }), undo);
+          offerUndo(t('common.deleted', { kind: t(`kinds.${type}`) }), undo);
           onDone?.();
         },
       });

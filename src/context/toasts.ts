@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { useShownToast } from '../components/SheetToast';
 import type { ToastContent } from '../components/ToastCard';
 import { InvalidFields, Refusal, type Message } from '../domain/refusal';
 
@@ -26,12 +27,23 @@ function show({ action, ...content }: ToastContent): void {
     action?.onPress();
   };
   const props: ToastContent = { ...content, action: action && { ...action, onPress: actOnce } };
-  Toast.show({ type: 'card', props, visibilityTime: action || content.failed ? 8000 : 4000 });
+  Toast.show({
+    type: 'card',
+    props,
+    visibilityTime: action || content.failed ? 8000 : 4000,
+    onShow: () => useShownToast.setState({ toast: props }),
+    onHide: () => useShownToast.setState({ toast: null }),
+  });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
 export function showToast(message: string, action?: ToastContent['action']): void {
   show({ message, action });
+}
+
+/** Says what was done, with the way to take it back. */
+export function offerUndo(message: string, undo: () => void): void {
+  showToast(message, { label: t('common.undo'), onPress: undo });
 }
 
 /** Shows a thrown error, or a sentence that is already translated. */

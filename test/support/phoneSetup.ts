@@ -4,6 +4,12 @@ import './videoDoubles';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// The whole app runs on the real clock, so queries, lists, toasts and the video move on between a
+// test's steps, as on a phone. React is told to expect `act` only inside the steps themselves.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

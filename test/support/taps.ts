@@ -8,3 +8,19 @@ export async function countTaps(page, steps) {
   await steps();
   return page.evaluate('taps');
 }
+
+/** Taps one spot twice at a thumb's pace, whatever the first tap puts there. */
+export async function doubleTap(control) {
+  const page = control.page();
+  await control.click();
+  await page.waitForTimeout(150);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+}
+
+/** Taps a control twice before the app can draw again. */
+export const tapTwiceAtOnce = (control) =>
+  control.evaluate((element) => {
+    element.click();
+    element.click();
+  });

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAnySheetOpen } from '../../components/openSheets';
 import { ToastCard, type ToastContent } from '../../components/ToastCard';
 import { useChrome } from '../../context/chrome';
 import { space } from '../../styles/theme';
 
+/** An open sheet draws toasts itself. */
+function UncoveredToast(toast: ToastContent): ReactElement | null {
+  return useAnySheetOpen() ? null : <ToastCard {...toast} />;
+}
+
 const config: ToastConfig = {
-  card: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastContent)} />,
+  card: ({ isVisible, props }) => isVisible && <UncoveredToast {...(props as ToastContent)} />,
 };
 
 export function Toasts(): ReactElement {

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useAnySheetOpen } from '../../../components/Sheet';
+import { useAnySheetOpen } from '../../../components/openSheets';
 import { usePlayer, type Session } from '../../../context/player';
 import { holdPlayback, pause, report, surface } from '../../../context/playerActions';
 import { showToast } from '../../../context/toasts';
