@@ -30,8 +30,10 @@ service cloud.firestore {
       match /sync/head {
         allow get: if isOwner();
         // Its time only rises, so no batch can land behind a cursor that a device already holds.
+        // Its count rises by one, so a batch lands only if its device has seen every earlier one.
         allow create, update: if isProOwner()
-          && request.resource.data.keys().hasOnly(collections().concat(['at']))
+          && request.resource.data.keys().hasOnly(collections().concat(['at', 'batches']))
+          && request.resource.data.batches == (resource == null ? 0 : resource.data.batches) + 1
           && request.resource.data.at == request.time
           && (resource == null || request.time > resource.data.at);
       }

@@ -7,6 +7,7 @@ import {
   doc,
   getDoc,
   getDocs,
+  increment,
   serverTimestamp,
   setDoc,
   Timestamp,
@@ -33,7 +34,11 @@ function upload(client, record = EDIT, { type = 'techs', head = {} } = {}) {
   const now = serverTimestamp();
   const batch = writeBatch(client).set(at(client, type, SAVED.id), { syncedAt: now, ...record });
   if (head)
-    batch.set(at(client, 'sync', 'head'), { at: now, [type]: now, ...head }, { merge: true });
+    batch.set(
+      at(client, 'sync', 'head'),
+      { at: now, batches: increment(1), [type]: now, ...head },
+      { merge: true },
+    );
   return batch.commit();
 }
 
@@ -88,7 +93,8 @@ it.each([
   await (user ? setDoc(at(server), user) : deleteDoc(at(server)));
   const client = firestoreAs({ sub: uid, ...claims });
   await refused(upload(client));
-  await refused(setDoc(at(client, 'sync', 'head'), { at: serverTimestamp() }, { merge: true }));
+  const next = { at: serverTimestamp(), batches: 2 };
+  await refused(setDoc(at(client, 'sync', 'head'), next, { merge: true }));
   await refused(setDoc(at(client), { pro: true, proUntil: TOMORROW }));
   expect((await getDocs(collection(at(client), 'techs'))).size).toBe(1);
 });
@@ -112,16 +118,19 @@ it.each([
   ['is left out', null],
   ['has a client’s own time', { at: Timestamp.fromMillis(TOMORROW) }],
   ['does not move for the collection', { techs: Timestamp.fromMillis(1) }],
+  ['has missed a batch', { batches: 1 }],
+  ['skips a count', { batches: 3 }],
   ['has a field of another kind', { pro: true }],
 ])('refuses a batch whose head %s', (_, head) => refused(upload(owner, EDIT, { head })));
 
 it('refuses a batch that would move the head back', async () => {
-  await setDoc(at(server, 'sync', 'head'), { at: Timestamp.fromMillis(TOMORROW) });
+  await setDoc(at(server, 'sync', 'head'), { at: Timestamp.fromMillis(TOMORROW), batches: 1 });
   await refused(upload(owner));
 });
 
 it('refuses unknown collections and paths', async () => {
-  for (const type of ['roles', 'sync', 'at']) await refused(upload(owner, EDIT, { type }));
+  for (const type of ['roles', 'sync', 'at', 'batches'])
+    await refused(upload(owner, EDIT, { type }));
   await refused(getDocs(collection(at(owner), 'roles')));
   await refused(setDoc(at(owner, 'techs', SAVED.id, 'techs', SAVED.id), EDIT));
   await refused(setDoc(doc(owner, 'techs', SAVED.id), EDIT));

@@ -1,6 +1,6 @@
 import { RECORD_TYPES } from '../../src/domain/records';
 import { createEveryRecord } from '../support/everyRecord';
-import { deviceOf, inCloud, syncInTurn, twoDevices } from './devices';
+import { commitNow, deviceOf, inCloud, syncInTurn, twoDevices } from './devices';
 
 const ORDERS = ['deleting', 'other'];
 const converge = (first, a, b) =>
@@ -15,7 +15,7 @@ it('takes a child that arrives before its parent', async () => {
   const { account, a, b } = await twoDevices();
   const notebook = await a.add('notebooks', { title: 'Lab' });
   const page = await a.add('notebookPages', { notebookId: notebook.id, body: 'Early' });
-  await account.remote.commit(await a.store.entries('id = ?', [page.id]));
+  await commitNow(account, await a.store.entries('id = ?', [page.id]));
   await syncInTurn(b, a, b);
   expect([await b.names('notebooks'), await b.names('notebookPages')]).toEqual([
     ['Lab'],

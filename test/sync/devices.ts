@@ -98,4 +98,8 @@ export async function twoDevices() {
   return { account, a, b, game, gameId: game.id, tech };
 }
 
+/** Uploads entries as they are, outside any sync. */
+export const commitNow = async ({ remote }, entries) =>
+  expect(await remote.commit(entries, (await remote.readHead()).batches)).toBe(true);
+
 export const cut = () => Promise.reject(new Error('The network was cut'));

@@ -4,14 +4,14 @@ import { eraseRecords } from '../../src/services/sync/eraseDevice';
 import { requeueLeftovers } from '../../src/services/sync/summary';
 import { BATCH_SIZE } from '../../src/services/sync/upload';
 import { createEveryRecord } from '../support/everyRecord';
-import { cut, deviceOf, inCloud, syncInTurn, twoDevices } from './devices';
+import { commitNow, cut, deviceOf, inCloud, syncInTurn, twoDevices } from './devices';
 
 /** Uploads a later version of a record as another app might, with no validation. */
 async function plant(account, device, { id }, changes, envelope) {
   const [entry] = await device.store.entries('id = ?', [id]);
   const fields = { ...entry.fields, ...changes };
   const planted = { ...entry, fields, updatedAt: entry.updatedAt + 500, ...envelope };
-  expect(await account.remote.commit([planted])).toBe(true);
+  await commitNow(account, [planted]);
 }
 
 it('carries every type of record to a second device', async () => {
@@ -27,6 +27,29 @@ it('makes one request when nothing has changed, also straight after an upload', 
   const calls = ['readHead', 'readPage', 'commit'].map((name) => jest.spyOn(account.remote, name));
   await syncInTurn(a, b);
   expect(calls.map(({ mock }) => mock.calls.length)).toEqual([2, 0, 0]);
+});
+
+it('never reads its own uploads back, and misses nothing that follows them', async () => {
+  const { a, b, gameId } = await twoDevices();
+  await a.addTechs(gameId, BATCH_SIZE + 10);
+  expect(await a.sync({ remote: { readPage: cut } })).toBe('synced');
+  await b.add('techs', { gameId, name: 'Hellsweep' });
+  await syncInTurn(b);
+  const onProgress = jest.fn();
+  await a.sync({ onProgress });
+  expect(onProgress.mock.calls).toEqual([[{ phase: 'downloading', done: 1 }]]);
+  expect(await a.contents()).toEqual(await b.contents());
+});
+
+it.each([10, BATCH_SIZE + 10])('downloads what lands during an upload of %d', async (count) => {
+  const { account, a, b, gameId } = await twoDevices();
+  await a.addTechs(gameId, count);
+  await b.add('techs', { gameId, name: 'Hellsweep' });
+  const commit = jest
+    .fn(account.remote.commit)
+    .mockImplementationOnce((...batch) => account.remote.commit(...batch).finally(b.sync));
+  await a.sync({ remote: { commit } });
+  expect(await a.names('techs')).toContain('Hellsweep');
 });
 
 it('downloads an offline edit that is uploaded late', async () => {
@@ -67,7 +90,7 @@ it('keeps newer data when a timed-out write lands afterwards', async () => {
 it('does not send a batch again when only its reply was lost', async () => {
   const { account, a, tech } = await twoDevices();
   await a.edit('techs', tech, { name: 'Landed' });
-  const loseReply = (batch) => account.remote.commit(batch).then(cut);
+  const loseReply = (...batch) => account.remote.commit(...batch).then(cut);
   await expect(a.sync({ remote: { commit: loseReply } })).rejects.toThrow();
   expect(await a.summary()).toMatchObject({ queued: 1 });
   expect(await a.sync({ remote: { commit: cut } })).toBe('synced');
@@ -78,9 +101,9 @@ it('does not send a batch again when only its reply was lost', async () => {
 it('uploads an edit that is made while its earlier version is in flight', async () => {
   const { account, a, b, tech } = await twoDevices();
   await a.edit('techs', tech, { name: 'First' });
-  const commit = jest.fn(account.remote.commit).mockImplementationOnce(async (batch) => {
+  const commit = jest.fn(account.remote.commit).mockImplementationOnce(async (...batch) => {
     await a.edit('techs', tech, { name: 'Second' });
-    return account.remote.commit(batch);
+    return account.remote.commit(...batch);
   });
   await a.sync({ remote: { commit } });
   await syncInTurn(b);
@@ -91,10 +114,10 @@ it('downloads and tries again, without asking about Pro, when the head moved', a
   const { account, a, b, gameId, tech } = await twoDevices();
   await a.edit('techs', tech, { name: 'Older' });
   await a.add('techs', { gameId, name: 'Wavedash' });
-  const commit = jest.fn(account.remote.commit).mockImplementationOnce(async (batch) => {
+  const commit = jest.fn(account.remote.commit).mockImplementationOnce(async (...batch) => {
     await b.edit('techs', tech, { name: 'Newer' });
     await syncInTurn(b);
-    return account.remote.commit(batch);
+    return account.remote.commit(...batch);
   });
   expect(await a.sync({ remote: { commit } })).toBe('synced');
   await syncInTurn(b);
@@ -168,7 +191,7 @@ it('skips and counts an invalid download, which blocks nothing', async () => {
 
   await a.edit('techs', tech, { name: 'Mended' });
   await syncInTurn(a, b);
-  expect(await b.summary()).toMatchObject({ skipped: 0 });
+  for (const device of [a, b]) expect(await device.summary()).toMatchObject({ skipped: 0 });
 });
 
 it('takes a tombstone on its envelope alone', async () => {

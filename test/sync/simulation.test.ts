@@ -96,13 +96,13 @@ async function play(seed) {
 
   const faultyFor = (device) => ({
     readPage: (...page) => (below(20) === 0 ? cut() : readPage(...page)),
-    async commit(batch) {
+    async commit(...batch) {
       const fault = below(12);
-      if (fault === 0) return commit(batch).then(cut);
+      if (fault === 0) return commit(...batch).then(cut);
       if (fault === 1) return cut(delayed.push(batch));
       if (fault === 2) await device.store.write(pick(actions));
       if (fault === 3) await pick(devices.filter((other) => other !== device)).sync();
-      return commit(batch);
+      return commit(...batch);
     },
   });
 
@@ -115,7 +115,7 @@ async function play(seed) {
       lapsedUntil = step + 10;
       await account.setPro(false);
     } else if (roll < 3 && delayed.length > 0) {
-      await commit(delayed.shift());
+      await commit(...delayed.shift());
     } else if (roll < 11) {
       await device
         .sync({ remote: faultyFor(device) })
@@ -125,7 +125,7 @@ async function play(seed) {
     }
   }
   await account.setPro(true);
-  for (const batch of delayed) await commit(batch);
+  for (const batch of delayed) await commit(...batch);
   return { account, devices, owed };
 }
 
@@ -133,7 +133,7 @@ async function syncUntilQuiet(account, devices) {
   for (let round = 0; round < 6; round++) {
     const before = await account.remote.readHead();
     await syncInTurn(...devices);
-    if ((await account.remote.readHead()).at === before.at) return;
+    if ((await account.remote.readHead()).batches === before.batches) return;
   }
   throw new Error('The devices keep uploading');
 }

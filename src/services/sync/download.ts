@@ -4,7 +4,7 @@ import type { Entry } from '../database/rows';
 import { settle } from '../database/settle';
 import type { Transaction } from '../database/transaction';
 import { mergeInto } from './owner';
-import type { CloudDocument, ServerTime } from './remote';
+import type { CloudDocument, Head, ServerTime } from './remote';
 import { save, type SyncRun } from './run';
 import { changeSyncState, readSyncState } from './state';
 
@@ -32,10 +32,28 @@ async function savePage(
   await changeSyncState(tx, { cursors: { ...cursors, [type]: cursor } });
 }
 
-/** Returns a function that brings the device level with the cloud, and says if the head had moved. */
-export function downloader(run: SyncRun): () => Promise<boolean> {
+/** Moves the cursors that were level with one head on to the next, without reading. */
+async function skipAhead(tx: Transaction, from: Head, to: Head): Promise<void> {
+  const cursors = { ...(await readSyncState(tx)).cursors };
+  for (const type of RECORD_TYPES) {
+    const { caughtUpTo, skipped } = cursors[type] ?? {};
+    const syncedAt = to[type];
+    // Only reading shows whether a skipped document has been mended.
+    if (!syncedAt || caughtUpTo !== from[type] || skipped?.length) continue;
+    cursors[type] = { after: { syncedAt }, caughtUpTo: syncedAt };
+  }
+  await changeSyncState(tx, { cursors });
+}
+
+/**
+ * Brings the device level with the cloud, and returns the cloud's count of batches. Given the last
+ * count plus this device's uploads since, it does not read those back unless another device wrote.
+ */
+export type CatchUp = (batchesSeen?: number) => Promise<number>;
+
+export function downloader(run: SyncRun): CatchUp {
   let done = 0;
-  let lastAt: ServerTime | undefined;
+  let level: Head = { batches: 0 };
 
   async function downloadCollection(type: RecordType, upTo?: ServerTime): Promise<void> {
     for (let more = true; more;) {
@@ -48,8 +66,9 @@ export function downloader(run: SyncRun): () => Promise<boolean> {
   }
 
   // Only a head that stands still shows that the collections were read in one consistent state.
-  return async function catchUp(): Promise<boolean> {
+  return async function catchUp(batchesSeen): Promise<number> {
     const head = await run.remote.readHead();
+    if (head.batches === batchesSeen) await save(run, (tx) => skipAhead(tx, level, head));
     const { cursors } = await readSyncState(run.store);
     const changed = RECORD_TYPES.filter((type) => head[type] !== cursors[type]?.caughtUpTo);
     if (changed.some((type) => !head[type])) {
@@ -61,8 +80,7 @@ export function downloader(run: SyncRun): () => Promise<boolean> {
     if (changed.length > 0) return catchUp();
 
     await save(run, settle);
-    const moved = head.at !== lastAt;
-    lastAt = head.at;
-    return moved;
+    level = head;
+    return head.batches;
   };
 }

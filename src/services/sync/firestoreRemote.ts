@@ -18,7 +18,7 @@ import {
 import type { RecordType } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import { recordOf, type Entry } from '../database/rows';
-import type { CloudDocument, Remote, ServerTime } from './remote';
+import type { CloudDocument, Position, Remote, ServerTime } from './remote';
 
 const TIMEOUT_MS = 15_000;
 const REFUSALS = ['permission-denied', 'invalid-argument'];
@@ -29,6 +29,11 @@ function timestampOf(time: ServerTime): Timestamp {
   const [seconds = 0, nanoseconds = 0] = time.split(':').map(Number);
   return new Timestamp(seconds, nanoseconds);
 }
+
+const valuesOf = ({ syncedAt, id }: Position): unknown[] => [
+  timestampOf(syncedAt),
+  ...(id ? [id] : []),
+];
 
 /** The SDK would wait for ever. A write that is given up on may still land, which the rules make safe. */
 function answerTo<T>(request: Promise<T>): Promise<T> {
@@ -54,7 +59,7 @@ export function firestoreRemote(firestore: Firestore, uid: string): Remote {
   const user = doc(firestore, 'users', uid);
   const head = doc(user, 'sync', 'head');
 
-  async function write(entries: readonly Entry[]): Promise<boolean> {
+  async function write(entries: readonly Entry[], batchesSeen: number): Promise<boolean> {
     try {
       const batch = writeBatch(firestore);
       for (const entry of entries) {
@@ -63,9 +68,8 @@ export function firestoreRemote(firestore: Firestore, uid: string): Remote {
         batch.set(doc(user, entry.type, entry.id), data, { merge: entry.fields !== null });
       }
       const moved = ['at', ...entries.map(({ type }) => type)];
-      batch.set(head, Object.fromEntries(moved.map((name) => [name, serverTimestamp()])), {
-        merge: true,
-      });
+      const times = Object.fromEntries(moved.map((name) => [name, serverTimestamp()]));
+      batch.set(head, { ...times, batches: batchesSeen + 1 }, { merge: true });
       await batch.commit();
       return true;
     } catch (error) {
@@ -76,19 +80,23 @@ export function firestoreRemote(firestore: Firestore, uid: string): Remote {
 
   return {
     async readHead() {
-      const times = Object.entries<Timestamp>((await answerTo(getDoc(head))).data() ?? {});
-      return Object.fromEntries(times.map(([name, time]) => [name, textOf(time)]));
+      const { batches = 0, at, ...collections } = (await answerTo(getDoc(head))).data() ?? {};
+      const times = Object.entries<Timestamp>(collections).map(([type, time]) => [
+        type,
+        textOf(time),
+      ]);
+      return { ...Object.fromEntries(times), batches };
     },
     async readPage(type, after, size) {
       const page = query(
         collection(user, type),
         orderBy('syncedAt'),
         orderBy(documentId()),
-        ...(after ? [startAfter(timestampOf(after.syncedAt), after.id)] : []),
+        ...(after ? [startAfter(...valuesOf(after))] : []),
         limit(size),
       );
       return (await answerTo(getDocs(page))).docs.map((snapshot) => documentOf(type, snapshot));
     },
-    commit: (entries) => answerTo(write(entries)),
+    commit: (entries, batchesSeen) => answerTo(write(entries, batchesSeen)),
   };
 }

@@ -9,11 +9,11 @@ import { upload } from './upload';
 export async function syncOnce(run: SyncRun): Promise<SyncOutcome> {
   if (!(await save(run, (tx) => claimWorkspace(tx, run.user)))) return 'otherAccount';
   const catchUp = downloader(run);
-  await catchUp();
+  const batches = await catchUp();
 
   let outcome: SyncOutcome = 'synced';
   if ((await countPending(run.store, QUEUED)) > 0) {
-    outcome = (await run.hasPro()) ? await upload(run, catchUp) : 'downloadOnly';
+    outcome = (await run.hasPro()) ? await upload(run, catchUp, batches) : 'downloadOnly';
   }
   await save(run, (tx) => changeSyncState(tx, { lastSyncAt: tx.stamps.now() }));
   return outcome;

@@ -1,4 +1,6 @@
 import { Refusal } from '../../domain/refusal';
+import type { Entry } from '../database/rows';
+import type { CatchUp } from './download';
 import { countPending, firstPending, flagSent, QUEUED, SET_ASIDE, UPLOADED } from './pending';
 import { save, stopIfCancelled, type SyncRun } from './run';
 
@@ -13,7 +15,8 @@ const MAX_RACES = 10;
  */
 export async function upload(
   run: SyncRun,
-  catchUp: () => Promise<boolean>,
+  catchUp: CatchUp,
+  batchesSeen: number,
 ): Promise<'synced' | 'paused'> {
   const { store, remote } = run;
   const total = await countPending(store, QUEUED);
@@ -22,8 +25,16 @@ export async function upload(
   let races = 0;
   let rechecked = false;
 
+  async function commit(entries: readonly Entry[]): Promise<boolean> {
+    const landed = await remote.commit(entries, batchesSeen);
+    if (landed) batchesSeen += 1;
+    return landed;
+  }
+
   async function lostRace(): Promise<boolean> {
-    if (!(await catchUp())) return false;
+    const before = batchesSeen;
+    batchesSeen = await catchUp(before);
+    if (batchesSeen === before) return false;
     if (++races > MAX_RACES) throw new Refusal('sync.unreachable');
     return true;
   }
@@ -31,15 +42,15 @@ export async function upload(
   for (;;) {
     const batch = await firstPending(store, QUEUED, size);
     if (batch.length === 0) {
-      // Reading the uploads back moves the cursors, so the next sync is a single request.
-      await catchUp();
+      // This moves the cursors past the uploads, so the next sync is a single request.
+      batchesSeen = await catchUp(batchesSeen);
       if ((await countPending(store, QUEUED)) === 0) return 'synced';
       continue;
     }
 
     stopIfCancelled(run);
     run.onProgress?.({ phase: 'uploading', done, total: Math.max(total, done + batch.length) });
-    if (await remote.commit(batch)) {
+    if (await commit(batch)) {
       await save(run, (tx) => flagSent(tx, batch, UPLOADED));
       done += batch.length;
       size = Math.min(BATCH_SIZE, size + 1);
@@ -51,7 +62,7 @@ export async function upload(
       rechecked = true;
     } else if (batch.length > 1) {
       size = Math.ceil(batch.length / 2);
-    } else if (await remote.commit([])) {
+    } else if (await commit([])) {
       // The head alone is accepted, so the fault lies with this record.
       await save(run, (tx) => flagSent(tx, batch, SET_ASIDE));
       size = BATCH_SIZE;
