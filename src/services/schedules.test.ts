@@ -1,11 +1,15 @@
 import { openTestStore, storeWithGame } from '../../test/support/database';
 import { dateOf, dayOf } from '../domain/days';
 import { dueAfter } from '../domain/schedule';
+import { eraseForever } from './recentlyDeleted';
 import { countDue, listDue, updateSchedules } from './schedules';
 
 const noon = (day) => dateOf(day).setHours(12);
 const dueOn = (store, gameId, day) =>
   updateSchedules(store).then(() => countDue(store, gameId, day));
+
+const copy = (from, to, which = '1') =>
+  from.entries(which).then((all) => to.write((tx) => tx.put(all)));
 
 async function withCard() {
   const { store, game, add } = await storeWithGame();
@@ -49,7 +53,6 @@ it('drops the cards of a deleted quiz or an erased device, and has restored ones
 it('counts the reviews of two devices, also when the earlier one arrives last', async () => {
   const { store: phone, gameId, mark } = await withCard();
   const desktop = await openTestStore();
-  const copy = (from, to) => from.entries('1').then((all) => to.write((tx) => tx.put(all)));
   await copy(phone, desktop);
   const earlier = await mark('2027-01-05', true, desktop);
   const later = await mark('2027-01-08', true, phone);
@@ -62,6 +65,18 @@ it('counts the reviews of two devices, also when the earlier one arrives last', 
     expect(await dueOn(device, gameId, alone)).toBe(0);
     expect(await dueOn(device, gameId, dayOf(dueAfter([earlier, later])))).toBe(1);
   }
+});
+
+it('follows a taken-back mark that arrives only after it was erased', async () => {
+  const { store: phone, gameId, mark } = await withCard();
+  const desktop = await openTestStore();
+  await mark('2027-01-05', false);
+  const { id } = await mark('2027-01-06', true);
+  await copy(phone, desktop);
+  expect(await dueOn(desktop, gameId, '2027-01-06')).toBe(0);
+  await phone.write((tx) => tx.remove('cardReviews', id).then(() => eraseForever(tx, [id])));
+  await copy(phone, desktop, 'deleted');
+  expect(await dueOn(desktop, gameId, '2027-01-06')).toBe(1);
 });
 
 it('replays thousands of cards once, and then reads no record at all', async () => {

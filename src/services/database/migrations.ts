@@ -49,6 +49,13 @@ export const MIGRATIONS: readonly string[] = [
    CREATE TRIGGER review_written AFTER INSERT ON records
    WHEN new.type = 'cardReviews' AND new.parent_id IS NOT NULL
    BEGIN REPLACE INTO card_schedules (card_id) VALUES (new.parent_id); END;
+   -- A review that arrives erased no longer names its card, so the row that it replaces does.
+   CREATE TRIGGER review_erased BEFORE INSERT ON records
+   WHEN new.type = 'cardReviews' AND new.parent_id IS NULL
+   BEGIN
+     REPLACE INTO card_schedules (card_id)
+     SELECT parent_id FROM records WHERE id = new.id AND parent_id IS NOT NULL;
+   END;
    CREATE TRIGGER review_changed AFTER UPDATE OF deleted, game_id ON records
    WHEN old.type = 'cardReviews' AND old.parent_id IS NOT NULL
    BEGIN REPLACE INTO card_schedules (card_id) VALUES (old.parent_id); END;
