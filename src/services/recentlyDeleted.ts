@@ -2,8 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { RECORD_TYPES, type AnyFields, type RecordType } from '../domain/records';
 import { eraseLostTextsBefore, LOST_TEXTS } from './database/lostTexts';
 import type { Reader } from './database/reader';
-import { settle } from './database/settle';
-import { markUnsettled } from './database/settle/unsettled';
+import { settleAfter } from './database/settle';
+import { isUnsettled } from './database/settle/unsettled';
 import type { Transaction } from './database/transaction';
 
 export const DAYS_KEPT = 30;
@@ -26,9 +26,6 @@ const TOMBSTONES = `type IN (${RECORD_TYPES.map((type) => `'${type}'`).join()})
 /** A tombstone with `sameAs` only points a merged namesake at its twin, and stays for good. */
 const RESTORABLE = `${TOMBSTONES} AND NOT deleted_with_parent AND fields ->> 'sameAs' IS NULL`;
 const AMONG = 'IN (SELECT value FROM json_each(?))';
-
-const isMidDownload = async (db: Reader): Promise<boolean> =>
-  (await db.sql('SELECT 1 FROM unsettled LIMIT 1')).length > 0;
 
 /** Newest first. What went with a parent is not listed: it comes back with it. */
 export async function listDeletions(db: Reader, limit = -1): Promise<Deletion[]> {
@@ -59,16 +56,11 @@ export async function restoreAncestors(tx: Transaction, ids: readonly string[]):
   }
 }
 
-export async function restoreDeletion(tx: Transaction, { type, ids }: Deletion): Promise<void> {
-  await restoreAncestors(tx, ids);
-  await tx.restoreMany(type, ids);
-  // A character or its moves may have been added again meanwhile; settling joins the twins.
-  const downloading = await isMidDownload(tx);
-  await markUnsettled(
-    tx,
-    ids.map((id) => ({ id })),
-  );
-  if (!downloading) await settle(tx);
+export function restoreDeletion(tx: Transaction, { type, ids }: Deletion): Promise<void> {
+  return settleAfter(tx, ids, async () => {
+    await restoreAncestors(tx, ids);
+    await tx.restoreMany(type, ids);
+  });
 }
 
 const ERASE = `
@@ -106,7 +98,7 @@ const LEFT_BEHIND = `${TOMBSTONES} AND deleted_with_parent AND EXISTS (
 
 export async function eraseExpired(tx: Transaction): Promise<void> {
   // A download that is half in may still bring these back.
-  if (await isMidDownload(tx)) return;
+  if (await isUnsettled(tx)) return;
   const cutoff = tx.stamps.now() - KEPT_MS;
   const expired = await tx.sql<{ id: string }>(
     `SELECT id FROM records WHERE ${RESTORABLE} AND updated_at < ?

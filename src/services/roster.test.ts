@@ -84,3 +84,14 @@ it('undoes a delete: the main, the notes, and the link from a tech edited meanwh
   expect([await main(), await store.count('matchupNotes')]).toEqual(['Kazuya', 1]);
   expect(await store.get('techs', tech.id)).toMatchObject({ name: 'EWGF', characterId: kazuya.id });
 });
+
+it('keeps one character, with the notes of both, when a delete is undone after adding them again', async () => {
+  const { store, add, kazuya, names } = await withKazuya();
+  await add('matchupNotes', { opponentCharacterId: kazuya.id, body: 'Step left' });
+  const undo = await store.write((tx) => deleteCharacter(tx, kazuya));
+  const again = await add('characters', { name: 'KAZUYA' });
+  await add('matchupNotes', { opponentCharacterId: again.id, body: 'Duck' });
+  await store.write(undo);
+  expect(await names()).toEqual(['Kazuya']);
+  expect(await store.count('matchupNotes', { where: { opponentCharacterId: kazuya.id } })).toBe(2);
+});

@@ -2,8 +2,7 @@ import { declarationOf, wordsOf, type AnyFields, type RecordType } from '../../d
 import { Refusal } from '../../domain/refusal';
 import type { Reader } from './reader';
 import type { Entry, StoredEntry } from './rows';
-import { settle } from './settle';
-import { markUnsettled } from './settle/unsettled';
+import { settleAfter } from './settle';
 import type { Topic, Transaction } from './transaction';
 
 /** The topic that live queries of lost texts depend on. */
@@ -84,11 +83,7 @@ export async function bringBackLostText(tx: Transaction, id: string): Promise<vo
   };
   await eraseLostText(tx, id);
   if (losesText({ ...current, authored: true }, restored)) await keepLostTexts(tx, [current]);
-  await tx.put([restored]);
-  if (!current.deleted) return;
-
-  await markUnsettled(tx, [restored]);
-  await settle(tx);
+  await settleAfter(tx, [restored.id], () => tx.put([restored]));
   const [settled] = await tx.entries('id = ?', [restored.id]);
   if (settled?.deletedWithParent) throw new Refusal('errors.gone');
 }

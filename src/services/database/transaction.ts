@@ -13,6 +13,7 @@ import { cascade } from './cascade';
 import { sourceOf, type Query } from './query';
 import { Reader } from './reader';
 import { recordOf, writeRows, type OnProgress, type StoredEntry } from './rows';
+import { settleAfter } from './settle';
 
 /** What a live query can depend on: a record type, or one of this device's own values. */
 export type Topic = RecordType | `local:${string}`;
@@ -148,13 +149,13 @@ export class Transaction extends Reader {
     return this.setDeleted(type, ids, 1);
   }
 
-  /** Brings back a deleted record, and whatever was deleted with it. */
+  /** Brings back a record and what was deleted with it, and joins it with a namesake added since. */
   restore(type: RecordType, id: string): Promise<void> {
     return this.restoreMany(type, [id]);
   }
 
   restoreMany(type: RecordType, ids: readonly string[]): Promise<void> {
-    return this.setDeleted(type, ids, 0);
+    return settleAfter(this, ids, () => this.setDeleted(type, ids, 0));
   }
 
   /** Stores a value that stays on this device. Null removes it. */

@@ -18,6 +18,10 @@ export async function markUnsettled(tx: Transaction, records: readonly Unsettled
   );
 }
 
+/** Outside a merge's own transaction, this means that a download is half in. */
+export const isUnsettled = async (tx: Transaction): Promise<boolean> =>
+  (await tx.sql('SELECT 1 FROM unsettled LIMIT 1')).length > 0;
+
 /** Saves changed entries stamped `previous + 1`, which never beats a real edit made elsewhere. */
 export async function housekeep(tx: Transaction, entries: readonly StoredEntry[]): Promise<void> {
   await tx.put(
