@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { RECORD_TYPES, type AnyFields, type RecordType } from '../domain/records';
+import { around } from './database/cascade';
 import { eraseLostTextsBefore, LOST_TEXTS } from './database/lostTexts';
 import type { Reader } from './database/reader';
 import { settleAfter } from './database/settle';
@@ -63,52 +64,97 @@ export function restoreDeletion(tx: Transaction, { type, ids }: Deletion): Promi
   });
 }
 
-const ERASE = `
-  WITH RECURSIVE doomed (id) AS (
-    SELECT id FROM records WHERE id ${AMONG} AND deleted
-    UNION SELECT child.id FROM doomed JOIN records AS child ON child.game_id = doomed.id
-    UNION SELECT child.id FROM doomed JOIN records AS child ON child.parent_id = doomed.id
-    UNION SELECT child.id FROM doomed JOIN records AS child ON child.second_parent_id = doomed.id)
-  UPDATE records
-  SET fields = NULL, search = NULL, sort_key = NULL, game_id = NULL, parent_id = NULL,
-      second_parent_id = NULL, authored = 0, updated_at = updated_at + 1, pending = 1
-  WHERE id IN doomed AND deleted AND fields IS NOT NULL
-  RETURNING id, type`;
+/** Takes pairs of a deleted record's id and the time after which a descendant's edit spares it. */
+const DOOMED = `
+  WITH RECURSIVE below (id, until) AS (
+    SELECT root.id, value ->> 1 FROM json_each(?) CROSS JOIN records AS root
+    WHERE root.id = value ->> 0 AND root.deleted
+    UNION SELECT child.id, until FROM below JOIN records AS child ON child.game_id = below.id
+    UNION SELECT child.id, until FROM below JOIN records AS child ON child.parent_id = below.id
+    UNION SELECT child.id, until FROM below JOIN records AS child ON child.second_parent_id = below.id)
+  SELECT id FROM below CROSS JOIN records USING (id)
+  WHERE deleted AND fields IS NOT NULL
+    AND (until IS NULL OR updated_at <= until OR fields ->> 'sameAs' IS NOT NULL)`;
+
+/** The other copy of a joined move or a merged game, which holds the same words. */
+const TWINS = `SELECT id FROM records
+  WHERE type IN ('games', 'moveRows') AND deleted = 1 AND fields ->> 'sameAs' ${AMONG}`;
+
+const CHILDREN = `WITH erased AS (SELECT value FROM json_each(?))
+  SELECT id FROM records WHERE ${around('erased')} AND fields IS NOT NULL`;
+
+interface Root {
+  id: string;
+  /** Descendants that were written after this time are spared. */
+  until?: number;
+}
 
 /**
- * Erases the content of deleted records and their descendants, with their drafts and earlier
- * texts. The tombstones stay, stamped as housekeeping, so that the erasure reaches other devices.
+ * Erases the content of deleted records and their descendants, with their drafts, and returns
+ * their ids. The tombstones stay, stamped as housekeeping, so that it reaches other devices.
  */
-export async function eraseForever(tx: Transaction, ids: readonly string[]): Promise<void> {
-  const erased = await tx.sql<{ id: string; type: RecordType }>(ERASE, [JSON.stringify(ids)]);
-  const erasedIds = [JSON.stringify(erased.map(({ id }) => id))];
-  await tx.sql(`DELETE FROM lost_texts WHERE record_id ${AMONG}`, erasedIds);
+async function erase(tx: Transaction, roots: readonly Root[]): Promise<string[]> {
+  if (roots.length === 0) return [];
+  const doomed = await tx.entries(`id IN (${DOOMED})`, [
+    JSON.stringify(roots.map(({ id, until }) => [id, until])),
+  ]);
+  await tx.put(
+    doomed.map((entry) => ({
+      ...entry,
+      fields: null,
+      updatedAt: entry.updatedAt + 1,
+      pending: true,
+      authored: false,
+    })),
+  );
+  const ids = doomed.map(({ id }) => id);
+  const among = [JSON.stringify(ids)];
   await tx.sql(
     `DELETE FROM local_values WHERE key LIKE 'draft:%' AND substr(key, -36) ${AMONG}`,
-    erasedIds,
+    among,
   );
-  for (const { type } of erased) tx.changed.add(type).add(LOST_TEXTS);
+  const twins = await erase(tx, await tx.sql<Root>(TWINS, among));
+  // Whatever was spared moves under a stand-in.
+  const spared = await tx.sql<{ id: string }>(CHILDREN, among);
+  await settleAfter(
+    tx,
+    spared.map(({ id }) => id),
+  );
+  return [...ids, ...twins];
+}
+
+/** Erases deleted records at the player's word, with all below them and their earlier texts. */
+export async function eraseForever(tx: Transaction, ids: readonly string[]): Promise<void> {
+  const erased = await erase(
+    tx,
+    ids.map((id) => ({ id })),
+  );
+  await tx.sql(`DELETE FROM lost_texts WHERE record_id ${AMONG}`, [JSON.stringify(erased)]);
+  tx.changed.add(LOST_TEXTS);
 }
 
 /** Deleted with a parent that another device has since erased. */
-const LEFT_BEHIND = `${TOMBSTONES} AND deleted_with_parent AND EXISTS (
-  SELECT 1 FROM records AS parent
-  WHERE parent.id IN (records.game_id, records.parent_id, records.second_parent_id)
-    AND parent.fields IS NULL)`;
+const LEFT_BEHIND = `
+  SELECT child.id, max(max(parent.updated_at), child.updated_at) AS until
+  FROM (SELECT * FROM records WHERE ${TOMBSTONES} AND deleted_with_parent) AS child
+  CROSS JOIN records AS parent
+  WHERE parent.id IN (child.game_id, child.parent_id, child.second_parent_id)
+    AND parent.fields IS NULL
+  GROUP BY +child.id`;
 
+/**
+ * Erases what was deleted 30 days ago. News of a deletion can come much later than that, so it
+ * spares what another device wrote since, and replaced texts have 30 days of their own.
+ */
 export async function eraseExpired(tx: Transaction): Promise<void> {
+  const cutoff = tx.stamps.now() - KEPT_MS;
+  await eraseLostTextsBefore(tx, cutoff);
   // A download that is half in may still bring these back.
   if (await isUnsettled(tx)) return;
-  const cutoff = tx.stamps.now() - KEPT_MS;
-  const expired = await tx.sql<{ id: string }>(
-    `SELECT id FROM records WHERE ${RESTORABLE} AND updated_at < ?
-     UNION ALL SELECT id FROM records WHERE ${LEFT_BEHIND}`,
+  const expired = await tx.sql<Root>(
+    `SELECT id, updated_at AS until FROM records WHERE ${RESTORABLE} AND updated_at < ?
+     UNION ALL ${LEFT_BEHIND}`,
     [cutoff],
   );
-  if (expired.length > 0)
-    await eraseForever(
-      tx,
-      expired.map(({ id }) => id),
-    );
-  await eraseLostTextsBefore(tx, cutoff);
+  await erase(tx, expired);
 }

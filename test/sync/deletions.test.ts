@@ -1,6 +1,7 @@
 import { RECORD_TYPES } from '../../src/domain/records';
+import { eraseExpired } from '../../src/services/recentlyDeleted';
 import { createEveryRecord } from '../support/everyRecord';
-import { commitNow, deviceOf, inCloud, syncInTurn, twoDevices } from './devices';
+import { commitNow, DAY, deviceOf, inCloud, syncInTurn, twoDevices } from './devices';
 
 const ORDERS = ['deleting', 'other'];
 const converge = (first, a, b) =>
@@ -50,6 +51,43 @@ it('keeps uploaded text on the device that erased its record without seeing it',
   await deleteForever(a, 'techs', tech);
   await syncInTurn(b, a, b);
   expect([await b.names('techs'), await a.lostWords()]).toEqual([[], ['Unseen']]);
+});
+
+it('spares what was written since when a deletion arrives more than 30 days late', async () => {
+  const { a, b, game, gameId, tech } = await twoDevices();
+  const notebook = await a.add('notebooks', { gameId, title: 'Lab' });
+  await a.add('notebookPages', { notebookId: notebook.id, body: 'Deleted' });
+  await syncInTurn(a, b);
+  await b.edit('techs', tech, { name: 'Unseen' });
+  await a.remove('techs', tech);
+  await a.remove('games', game);
+  await b.add('techs', { gameId, name: 'Late' });
+  await b.add('notebookPages', { notebookId: notebook.id, body: 'Late page' });
+  a.store.clockOffset = b.store.clockOffset = 40 * DAY;
+  await syncInTurn(a, b, a);
+  for (const device of [a, b]) await device.store.write(eraseExpired);
+  await syncInTurn(a, b, a);
+
+  expect(await Promise.all(['games', 'techs', 'notebookPages'].map(a.names))).toEqual([
+    ['Recovered game'],
+    ['Late'],
+    ['Late page'],
+  ]);
+  expect(await b.lostWords()).toEqual(['Unseen']);
+  expect(await b.contents()).toEqual(await a.contents());
+  expect(JSON.stringify(await a.contents())).not.toMatch(/Tekken|Electric|Lab|"Deleted/);
+});
+
+it('erases both copies of a move that two devices had', async () => {
+  const { a, b, gameId } = await twoDevices();
+  for (const device of [a, b]) {
+    const { id: characterId } = await device.add('characters', { gameId, name: 'Paul' });
+    await device.add('moveRows', { gameId, characterId, input: 'qcf+2', myNotes: 'Secret' });
+  }
+  await syncInTurn(a, b, a);
+  await deleteForever(a, 'moveRows', (await a.store.list('moveRows'))[0]);
+  await syncInTurn(a, b);
+  expect(JSON.stringify([await b.contents(), await b.lostWords()])).not.toContain('Secret');
 });
 
 describe.each(ORDERS)('when the %s device syncs first', (first) => {
