@@ -83,7 +83,10 @@ export async function bringBackLostText(tx: Transaction, id: string): Promise<vo
   };
   await eraseLostText(tx, id);
   if (losesText({ ...current, authored: true }, restored)) await keepLostTexts(tx, [current]);
-  await settleAfter(tx, [restored.id], () => tx.put([restored]));
+  await settleAfter(tx, [restored.id], async () => {
+    await tx.put([restored]);
+    await tx.cascade([restored.id]);
+  });
   const [settled] = await tx.entries('id = ?', [restored.id]);
   if (settled?.deletedWithParent) throw new Refusal('errors.gone');
 }

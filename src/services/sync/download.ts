@@ -66,7 +66,7 @@ export function downloader(run: SyncRun): CatchUp {
   }
 
   // Only a head that stands still shows that the collections were read in one consistent state.
-  return async function catchUp(batchesSeen): Promise<number> {
+  return async function catchUp(batchesSeen?: number): Promise<number> {
     const head = await run.remote.readHead();
     if (head.batches === batchesSeen) await save(run, (tx) => skipAhead(tx, level, head));
     const { cursors } = await readSyncState(run.store);
