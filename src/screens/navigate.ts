@@ -46,6 +46,14 @@ export function go<Name extends RouteName>(name: Name, ...[given]: ParamsOf<Name
   }
 }
 
+/** Makes a second move after `go`. Two at once would share one entry in a browser's history. */
+export function onArrival(move: () => void): void {
+  const stop = navigationRef.addListener('state', () => {
+    stop();
+    setTimeout(move);
+  });
+}
+
 /** Leaves the current screen or detail pane. Opened by its address, it gives way to its section. */
 export function goBack(): void {
   const { name, params, depth } = whereAmI();

@@ -5,7 +5,7 @@ import { TextField } from '../../components/TextField';
 import { useActiveGame } from '../../context/games';
 import { useForm } from '../../context/useForm';
 import { addPage, type Notebook } from '../../services/notebooks';
-import { go } from '../navigate';
+import { go, onArrival } from '../navigate';
 import { FormSheet } from '../shared/FormSheet';
 
 interface Props {
@@ -29,7 +29,7 @@ export function NotebookSheet({ notebook, onClose }: Props): ReactElement {
       onClose();
       if (!firstPage) return;
       go('Notebooks', { id: firstPage.notebookId });
-      go('Notebooks', { id: firstPage.notebookId, pageId: firstPage.id });
+      onArrival(() => go('Notebooks', { id: firstPage.notebookId, pageId: firstPage.id }));
     },
   });
   return (
