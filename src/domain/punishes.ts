@@ -5,7 +5,7 @@ import type { NotationStyle } from './records/games';
 type Move = Fields<'moveRows'>;
 
 /** Why a move that is fast enough cannot simply be pressed after blocking, likeliest first. */
-export const SET_APART = [
+const SET_APART = [
   'motion',
   'meter',
   'standing',

@@ -9,6 +9,11 @@ export function fold(text: string): string {
     .trim();
 }
 
+/** The start of a long text, for a label. It never ends on half an emoji. */
+export function shorten(text: string, most: number): string {
+  return text.length > most ? `${text.slice(0, most).replace(/[\ud800-\udbff]$/, '')}…` : text;
+}
+
 /** Keeps the first spelling of each name. */
 export function distinctNames(names: readonly string[]): string[] {
   const spellings = new Map<string, string>();

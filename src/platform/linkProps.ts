@@ -1,7 +1,7 @@
-import { openURL } from 'expo-linking';
 import type { TextProps } from 'react-native';
+import { openOutside } from './openOutside';
 
 /** Makes a run of text a link that opens outside the app. */
-export function linkProps(url: string, onFailure: (error: unknown) => void): TextProps {
-  return { role: 'link', onPress: () => void openURL(url).catch(onFailure) };
+export function linkProps(url: string): TextProps {
+  return { role: 'link', onPress: () => openOutside(url) };
 }

@@ -1,5 +1,6 @@
 import type { Fields, NewFields, Saved } from '../domain/records';
 import { InvalidFields, Refusal } from '../domain/refusal';
+import { AMONG } from './database/among';
 import type { Query } from './database/query';
 import type { Reader } from './database/reader';
 import type { Transaction } from './database/transaction';
@@ -15,7 +16,7 @@ type Subject = Pick<NewFields<'focusItems'>, 'refType' | 'refId' | 'text'>;
 
 export async function listFocus(db: Reader, query: Query<'focusItems'>): Promise<NamedFocusItem[]> {
   const items = await db.list('focusItems', query);
-  const targets = await db.entries('id IN (SELECT value FROM json_each(?))', [
+  const targets = await db.entries(`id ${AMONG}`, [
     JSON.stringify(items.map((item) => item.refId)),
   ]);
   return items.map((item) => {

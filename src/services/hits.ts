@@ -1,5 +1,6 @@
 import { declarationOf, wordsOf, type RecordType, type Saved } from '../domain/records';
 import type { Part } from '../domain/search/excerpt';
+import { AMONG } from './database/among';
 import type { Reader } from './database/reader';
 import { recordOf, type Entry } from './database/rows';
 
@@ -26,7 +27,7 @@ export async function asHits<Item extends { entry: Entry }>(
   items: readonly Item[],
 ): Promise<(Hit & Omit<Item, 'entry'>)[]> {
   if (items.length === 0) return [];
-  const parents = await db.entries('id IN (SELECT value FROM json_each(?)) AND NOT deleted', [
+  const parents = await db.entries(`id ${AMONG} AND NOT deleted`, [
     JSON.stringify(items.map(({ entry }) => parentIdOf(entry))),
   ]);
   const titles = new Map<unknown, string | undefined>(

@@ -1,5 +1,6 @@
 import { dateOf } from '../domain/days';
 import type { Review } from '../domain/schedule';
+import { AMONG } from './database/among';
 import type { Reader } from './database/reader';
 import type { Store } from './database/store';
 
@@ -30,9 +31,7 @@ async function replayStale(
     gameId,
     dueAfter(reviews.filter((review) => review.cardId === id)),
   ]);
-  await db.sql('DELETE FROM card_schedules WHERE card_id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
-  ]);
+  await db.sql(`DELETE FROM card_schedules WHERE card_id ${AMONG}`, [JSON.stringify(ids)]);
   await db.sql(
     'INSERT INTO card_schedules SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
     [JSON.stringify(rows)],

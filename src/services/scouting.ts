@@ -1,6 +1,7 @@
 import { HABIT_TAG } from '../domain/quickTags';
 import type { Saved } from '../domain/records';
 import { bearingOf, type Opponent } from '../domain/scouting';
+import { AMONG } from './database/among';
 import { columnOf, sourceOf, type Query } from './database/query';
 import type { Reader } from './database/reader';
 import { entryOf, recordOf, ROW_COLUMNS, type Row } from './database/rows';
@@ -45,7 +46,7 @@ export async function scoutedNotes(
   const { sql, params } = sourceOf('replayNotes', { where: { replayId: [...titles.keys()] } });
   const rows = await db.sql<Row>(
     `SELECT ${ROW_COLUMNS} ${sql}
-       AND ? = (parent_id IN (SELECT value FROM json_each(?))
+       AND ? = (parent_id ${AMONG}
                 AND ? IN (SELECT value FROM json_each(${tags})))
      ORDER BY ${columnOf('replayNotes', 'body')} = '', json_array_length(${tags}) = 0,
        created_at DESC, sort_key

@@ -1,6 +1,7 @@
 import type { Saved } from '../domain/records';
 import type { ReplayStatus } from '../domain/records/study';
 import { fold } from '../domain/text';
+import { AMONG } from './database/among';
 import type { Clause } from './database/query';
 import type { Reader } from './database/reader';
 import { recordOf } from './database/rows';
@@ -21,7 +22,6 @@ export interface QueueFilter {
 }
 
 const OF_GAME = `game_id = ? AND records.type = 'replays' AND deleted = 0`;
-const AMONG = 'IN (SELECT value FROM json_each(?))';
 
 /** A game's replays that meet every condition, oldest first. */
 export async function replaysWhere(

@@ -1,18 +1,18 @@
 import { button, dialog, expect, field, openWithGame, shown, test } from '../support/browser';
 import { openWithSample } from '../support/sample';
+import { countTaps } from '../support/taps';
 
 const part = (page, name) => page.getByRole('group', { name });
 const parts = (page) => page.getByRole('heading', { level: 2 });
 const record = (page) => page.getByRole('img', { name: /^Wins:/ });
 
 /** Goes from Home to an opponent's brief, and returns how many taps the page received. */
-async function tapsToBrief(page, opponent) {
-  await page.evaluate(`globalThis.taps = 0; addEventListener('pointerdown', () => taps++, true)`);
-  await page.getByRole('button', { name: 'Set brief' }).click();
-  await page.getByRole('button', { name: opponent }).click();
-  await expect(button(page, 'Log this set')).toBeVisible();
-  return page.evaluate('taps');
-}
+const tapsToBrief = (page, opponent) =>
+  countTaps(page, async () => {
+    await page.getByRole('button', { name: 'Set brief' }).click();
+    await page.getByRole('button', { name: opponent }).click();
+    await expect(button(page, 'Log this set')).toBeVisible();
+  });
 
 test('a rival’s brief is two taps from Home, and logs the set offline', async ({
   page,

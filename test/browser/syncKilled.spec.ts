@@ -1,6 +1,4 @@
-import { chromium } from '@playwright/test';
-import { launchOptions } from '../../scripts/chromium';
-import { button, expect, guard, openApp, openWithGame, seed } from '../support/browser';
+import { button, expect, openApp, openWithGame, seed } from '../support/browser';
 import {
   signIn,
   syncNow,
@@ -9,6 +7,7 @@ import {
   uniqueEmail,
   withEmulators,
 } from '../support/cloudBrowser';
+import { startBrowser } from '../support/laptop';
 
 const addTechs = (page, gameId, count) =>
   seed(page, (tx, [id, n]) => tx.createMany('techs', Array(n).fill({ gameId: id, name: 'Tech' })), [
@@ -40,9 +39,7 @@ test('loses and repeats nothing when killed in mid-download and in mid-upload', 
 }, testInfo) => {
   test.slow();
   async function launch() {
-    const profile = testInfo.outputPath('profile');
-    const context = await chromium.launchPersistentContext(profile, { ...launchOptions, baseURL });
-    await guard(context, faults);
+    const context = await startBrowser({ baseURL, faults }, testInfo);
     await withEmulators(context);
     const laptop = await context.newPage();
     await openApp(laptop, '/settings');

@@ -1,5 +1,5 @@
 /** Plain text as Markdown that reads the same: `4~3` is not struck out, nor `<b>` a tag. */
-export function escapeMarkdown(text: string): string {
+function escapeMarkdown(text: string): string {
   return text
     .split(/\r?\n/)
     .map((line) =>

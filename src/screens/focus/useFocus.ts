@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { IconName } from '../../components/Icon';
 import { useWrite } from '../../context/actions';
 import { useLive } from '../../context/live';
-import { showToast } from '../../context/toasts';
+import { offerUndo, showToast } from '../../context/toasts';
 import { usePaged, type Paged } from '../../context/usePaged';
 import { fold } from '../../domain/text';
 import {
@@ -55,7 +55,7 @@ export function useToggleDone(): (item: FocusItem) => void {
     const undo = (): void => write((tx) => reopenFocusItem(tx, item, item.order));
     write((tx) => finishFocusItem(tx, item), {
       once: 'finish',
-      onDone: () => showToast(t('focus.finished'), { label: t('common.undo'), onPress: undo }),
+      onDone: () => offerUndo(t('focus.finished'), undo),
     });
   };
 }

@@ -6,7 +6,7 @@ import type { Action } from '../../components/MenuSheet';
 import { Page } from '../../components/Page';
 import { useWrite } from '../../context/actions';
 import { useList } from '../../context/live';
-import { showToast } from '../../context/toasts';
+import { offerUndo } from '../../context/toasts';
 import type { Character } from '../../services/characters';
 import { clearTable } from '../../services/frames/tables';
 import type { Game } from '../../services/games';
@@ -38,10 +38,9 @@ export function CharacterFrames({ game, character, cast }: Props): ReactElement 
     write((tx) => clearTable(tx, character.id), {
       once: 'clear',
       onDone: (ids) =>
-        showToast(t('frames.cleared', { count: ids.length }), {
-          label: t('common.undo'),
-          onPress: () => write((tx) => tx.restoreMany('moveRows', ids)),
-        }),
+        offerUndo(t('frames.cleared', { count: ids.length }), () =>
+          write((tx) => tx.restoreMany('moveRows', ids)),
+        ),
     });
   const importing = importAction(t, character.id);
   const menu: Action[] = [

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useWrite } from '../../context/actions';
-import { showToast } from '../../context/toasts';
+import { offerUndo } from '../../context/toasts';
 import type { Character } from '../../services/characters';
 import { deleteCharacter } from '../../services/roster';
 import { goBack } from '../navigate';
@@ -19,10 +19,7 @@ export function DeleteCharacterSheet({ character, onClose }: Props): ReactElemen
     write((tx) => deleteCharacter(tx, character), {
       once: 'delete',
       onDone: (undo) => {
-        showToast(t('common.deleted', { kind: character.name }), {
-          label: t('common.undo'),
-          onPress: () => write(undo),
-        });
+        offerUndo(t('common.deleted', { kind: character.name }), () => write(undo));
         goBack();
       },
     });

@@ -7,6 +7,7 @@ import { useForm } from '../../context/useForm';
 import { saveMatchupNote, type MatchupNote, type MatchupNoteInput } from '../../services/matchups';
 import { CharacterField } from '../shared/CharacterField';
 import { FormSheet } from '../shared/FormSheet';
+import { newDraftName } from '../shared/prefilled';
 import { closeSaved, type TaggedSheetProps } from '../shared/taggedSheet';
 import { TagsField } from '../shared/TagsField';
 
@@ -28,9 +29,8 @@ export function MatchupNoteSheet(props: Props): ReactElement {
     roster?.find((character) => character.id === id)?.name;
 
   const start = note ?? prefill;
-  const place = origin ? JSON.stringify([origin, prefill]) : (opponentId ?? gameId);
   const form = useForm<MatchupNoteInput, MatchupNote>({
-    draftKey: `matchupNote:${note?.id ?? `new:${place}`}`,
+    draftKey: `matchupNote:${note?.id ?? newDraftName(props, opponentId)}`,
     initial: {
       opponent: nameOf(note?.opponentCharacterId ?? opponentId) ?? '',
       myCharacter: (note ? nameOf(note.myCharacterId) : (nameOf(myCharacterId) ?? main)) ?? '',

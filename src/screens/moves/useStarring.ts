@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useWrite } from '../../context/actions';
-import { showToast } from '../../context/toasts';
+import { offerUndo } from '../../context/toasts';
 import type { Move } from '../../domain/frames/move';
 import { addStar, labelOf, type Answer, type StarredPunish } from '../../services/punishStars';
 
@@ -23,16 +23,13 @@ export function useStarring(
       write(async (tx) => {
         for (const id of ids) await tx[how]('punishStars', id);
       }, options);
-    const offerUndo = (): void =>
-      showToast(t('punishes.unstarred', { answer: labelOf(answer) }), {
-        label: t('common.undo'),
-        onPress: () => change('restore'),
-      });
+    const announce = (): void =>
+      offerUndo(t('punishes.unstarred', { answer: labelOf(answer) }), () => change('restore'));
     return {
       starred: ids.length > 0,
       onToggle: () =>
         ids.length > 0
-          ? change('remove', { once, onDone: offerUndo })
+          ? change('remove', { once, onDone: announce })
           : write((tx) => addStar(tx, move, answer, myCharacterId), { once }),
     };
   };

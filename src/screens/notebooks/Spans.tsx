@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { showError } from '../../context/toasts';
 import type { Span } from '../../domain/markdown/readMarkdown';
 import { linkProps } from '../../platform/linkProps';
 import { MONO_FONT } from '../../styles/theme';
@@ -19,7 +18,7 @@ export function Spans({ spans }: { spans: readonly Span[] }): ReactElement[] {
         !!link && styles.link,
         struck && styles.struck,
       ]}
-      {...(link && linkProps(link, showError))}
+      {...(link && linkProps(link))}
     >
       {text}
     </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../context/actions';
-import { showToast } from '../../context/toasts';
+import { offerUndo } from '../../context/toasts';
 import { outcomeOf, type RivalSet } from '../../domain/sets';
 
 /** Says that a result was logged, and offers to take it back. */
@@ -8,8 +8,7 @@ export function useSetToast(): (set: RivalSet) => void {
   const { t } = useTranslation();
   const write = useWrite();
   return (set) =>
-    showToast(t(`rivalry.logged.${outcomeOf(set)}`), {
-      label: t('common.undo'),
-      onPress: () => write((tx) => tx.remove('rivalSets', set.id)),
-    });
+    offerUndo(t(`rivalry.logged.${outcomeOf(set)}`), () =>
+      write((tx) => tx.remove('rivalSets', set.id)),
+    );
 }

@@ -8,7 +8,13 @@ export interface PrefilledProps<Field extends string> {
   onClose: () => void;
 }
 
-/** Names a new record's draft by its source, so that text begun from one never covers another's. */
-export function newDraftName({ gameId, prefill, origin }: PrefilledProps<string>): string {
-  return `new:${JSON.stringify([gameId, origin, prefill])}`;
+/**
+ * Names a new record's draft by its source, so that text begun from one never covers another's.
+ * The name ends in its parent's or game's id, by which it is erased along with them.
+ */
+export function newDraftName(
+  { gameId, prefill, origin }: PrefilledProps<never>,
+  parentId?: string | null,
+): string {
+  return `new:${JSON.stringify([origin, prefill])}:${parentId ?? gameId}`;
 }

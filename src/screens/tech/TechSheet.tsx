@@ -6,6 +6,7 @@ import { useForm } from '../../context/useForm';
 import { saveTech, type Tech, type TechInput } from '../../services/techs';
 import { CharacterField } from '../shared/CharacterField';
 import { FormSheet } from '../shared/FormSheet';
+import { newDraftName } from '../shared/prefilled';
 import { closeSaved, type TaggedSheetProps } from '../shared/taggedSheet';
 import { TagsField } from '../shared/TagsField';
 import { InputsField } from './InputsField';
@@ -24,9 +25,8 @@ export function TechSheet(props: Props): ReactElement {
   const character = useRecord('characters', tech ? tech.characterId : characterId);
 
   const start = tech ?? prefill;
-  const place = origin ? JSON.stringify([origin, prefill]) : gameId;
   const form = useForm<TechInput, Tech>({
-    draftKey: `tech:${tech?.id ?? `new:${place}`}`,
+    draftKey: `tech:${tech?.id ?? newDraftName(props)}`,
     initial: {
       name: start?.name ?? '',
       character: character?.name ?? (tech ? '' : (game?.mainCharacter ?? '')),

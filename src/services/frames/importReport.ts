@@ -1,6 +1,7 @@
 import { safeLimitFor } from '../../domain/frames/safeLimit';
 import type { SkipReason } from '../../domain/frames/sheets/readMoves';
 import type { Source } from '../../domain/frames/sheets/sources';
+import { shorten } from '../../domain/text';
 import type { Transaction } from '../database/transaction';
 import type { Game } from '../games';
 
@@ -19,15 +20,12 @@ export const jabKey = (gameId: string): string => `import:jab:${gameId}`;
 
 export function skippedRows(sources: readonly Source[]): SkippedRow[] {
   return sources.flatMap(({ name, skipped }) =>
-    skipped.map(({ line, reason, cells }) => {
-      const text = cells.filter(Boolean).join(' · ');
-      return {
-        file: name,
-        line,
-        reason,
-        excerpt: text.length > EXCERPT ? `${text.slice(0, EXCERPT)}…` : text,
-      };
-    }),
+    skipped.map(({ line, reason, cells }) => ({
+      file: name,
+      line,
+      reason,
+      excerpt: shorten(cells.filter(Boolean).join(' · '), EXCERPT),
+    })),
   );
 }
 

@@ -1,4 +1,5 @@
 import type { RecordType } from '../../domain/records';
+import { AMONG } from '../database/among';
 import type { Clause } from '../database/query';
 import type { Reader } from '../database/reader';
 import type { Entry } from '../database/rows';
@@ -53,7 +54,5 @@ export async function scan(db: Reader, { types, words, most, input }: Wanted): P
     }
     if (rows.length < BATCH) break;
   }
-  return db.entries('id IN (SELECT value FROM json_each(?)) ORDER BY updated_at DESC, rowid DESC', [
-    JSON.stringify(ids),
-  ]);
+  return db.entries(`id ${AMONG} ORDER BY updated_at DESC, rowid DESC`, [JSON.stringify(ids)]);
 }

@@ -9,6 +9,7 @@ import { scopeOf, wordsIn, type Scope } from '../../domain/search/query';
 import { rankMoves } from '../../domain/search/rankMoves';
 import { fold } from '../../domain/text';
 import { findCharacter, type Character } from '../characters';
+import { AMONG } from '../database/among';
 import type { Clause } from '../database/query';
 import type { Reader } from '../database/reader';
 import { recordOf, type Entry } from '../database/rows';
@@ -85,10 +86,9 @@ async function orderMoves(
     rankMoves(entries.map(recordOf<'moveRows'>), text, order).map(({ id }) => id);
 
   const theirs = scope
-    ? await db.entries(
-        `parent_id IN (SELECT value FROM json_each(?)) AND +type = 'moveRows' AND NOT deleted`,
-        [JSON.stringify(scope.characters.map(({ id }) => id))],
-      )
+    ? await db.entries(`parent_id ${AMONG} AND +type = 'moveRows' AND NOT deleted`, [
+        JSON.stringify(scope.characters.map(({ id }) => id)),
+      ])
     : [];
   const byId = new Map([...theirs, ...scanned].map((entry) => [entry.id, entry]));
   const ids = new Set([...rank(theirs, scope?.rest.join(' ') ?? ''), ...rank(scanned, query)]);

@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { samplesOf, withColumn, type Columns } from '../../../domain/frames/sheets/columns';
 import type { Role } from '../../../domain/frames/sheets/headings';
 import type { Source } from '../../../domain/frames/sheets/sources';
+import { shorten } from '../../../domain/text';
 import { radius, space } from '../../../styles/theme';
 import { makeStyles } from '../../../styles/useTheme';
 
@@ -31,12 +32,7 @@ const EXAMPLE_LENGTH = 24;
 const examplesOf = (values: readonly string[]): string =>
   [...new Set(values)]
     .slice(0, EXAMPLES)
-    .map((value) =>
-      (value.length > EXAMPLE_LENGTH ? `${value.slice(0, EXAMPLE_LENGTH)}…` : value).replaceAll(
-        '\n',
-        ' ',
-      ),
-    )
+    .map((value) => shorten(value, EXAMPLE_LENGTH).replaceAll('\n', ' '))
     .join(' · ');
 
 interface Props {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOUBLE_TAP_MS } from '../../../config/timing';
 import { useWrite } from '../../../context/actions';
-import { describeError, showToast } from '../../../context/toasts';
+import { describeError, offerUndo, showToast } from '../../../context/toasts';
 import { useDraft } from '../../../context/useDraft';
 import { useStore } from '../../../context/workspace';
 import { readSheet } from '../../../domain/frames/sheets/sheet';
@@ -71,17 +71,15 @@ export function useImport(game: Game, characterId: string | undefined): Importer
 
   const announce = (receipt: Receipt): void => {
     const { imported, skipped, characterIds } = receipt;
-    showToast(t('frameImport.result', { imported, skipped }), {
-      label: t('common.undo'),
-      onPress: () =>
-        write((tx) => undoImport(tx, receipt), {
-          onDone: () => {
-            showToast(t('frameImport.undone'));
-            const shown = (navigationRef.getCurrentRoute()?.params ?? {}) as { id?: string };
-            if (receipt.addedCharacterIds.some((id) => id === shown.id)) goBack();
-          },
-        }),
-    });
+    offerUndo(t('frameImport.result', { imported, skipped }), () =>
+      write((tx) => undoImport(tx, receipt), {
+        onDone: () => {
+          showToast(t('frameImport.undone'));
+          const shown = (navigationRef.getCurrentRoute()?.params ?? {}) as { id?: string };
+          if (receipt.addedCharacterIds.some((id) => id === shown.id)) goBack();
+        },
+      }),
+    );
     if (!navigation.isFocused()) return;
     const id = characterIds.length === 1 ? characterIds[0] : characterId;
     goBack();

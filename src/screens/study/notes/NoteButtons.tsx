@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { useWrite } from '../../../context/actions';
 import { usePlayer } from '../../../context/player';
-import { showToast } from '../../../context/toasts';
+import { offerUndo } from '../../../context/toasts';
 import { quickTagsOf, tagLabel } from '../../../domain/quickTags';
 import { formatTimecode } from '../../../domain/timecode';
 import { useShortcuts } from '../../../platform/useShortcuts';
@@ -37,10 +37,9 @@ export function NoteButtons({ game, replay, keys, onWrite }: Props): ReactElemen
     write((tx) => saveReplayNote(tx, undefined, note), {
       once: tag,
       onDone: ({ id }) =>
-        showToast(t('replay.tagged', { tag: tagLabel(tag, t), time }), {
-          label: t('common.undo'),
-          onPress: () => write((tx) => tx.remove('replayNotes', id)),
-        }),
+        offerUndo(t('replay.tagged', { tag: tagLabel(tag, t), time }), () =>
+          write((tx) => tx.remove('replayNotes', id)),
+        ),
     });
   };
   const tagKeys = tags.slice(0, 9).map((tag, at) => [at + 1, () => stamp(tag)] as const);

@@ -6,7 +6,7 @@ import { Inline } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useWrite } from '../../../context/actions';
 import { useList } from '../../../context/live';
-import { showToast } from '../../../context/toasts';
+import { offerUndo, showToast } from '../../../context/toasts';
 import { useForm } from '../../../context/useForm';
 import { useFormat } from '../../../context/useFormat';
 import { dayOf } from '../../../domain/days';
@@ -67,8 +67,7 @@ export function RunSummary({ plan, run }: { plan: Plan; run: PlanRun }): ReactEl
     write((tx) => tx.setLocal(key, null), {
       once: 'leave',
       onDone: () => {
-        const onPress = (): void => write((tx) => tx.setLocal(key, run));
-        showToast(t('planRun.left'), { label: t('common.undo'), onPress });
+        offerUndo(t('planRun.left'), () => write((tx) => tx.setLocal(key, run)));
         form.discard();
         goBack();
       },

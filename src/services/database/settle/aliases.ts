@@ -1,3 +1,4 @@
+import { AMONG } from '../among';
 import type { StoredEntry } from '../rows';
 import type { Transaction } from '../transaction';
 import { dropRepeatedStars, joinMoves } from './moves';
@@ -53,7 +54,7 @@ function referrers(tx: Transaction, aliases: readonly unknown[]): Promise<Stored
      AND (type = 'characters' OR NOT ${IS_ALIAS})
      AND EXISTS (
        SELECT 1 FROM json_each(records.fields) AS field
-       WHERE field.key GLOB '*Id' AND field.value IN (SELECT value FROM json_each(?)))`,
+       WHERE field.key GLOB '*Id' AND field.value ${AMONG})`,
     [JSON.stringify(aliases)],
   );
 }
