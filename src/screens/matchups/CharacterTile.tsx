@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { catchFocus } from '../../platform/useReturnFocus';
 import { radius, space } from '../../styles/theme';
 import { makeStyles, useTheme } from '../../styles/useTheme';
 import { go } from '../navigate';
@@ -32,6 +33,8 @@ export const CharacterTile = memo(function CharacterTile({
   const notes = t('matchups.noteCount', { count: noteCount });
   return (
     <Touchable
+      // Opening a matchup narrows the grid, which draws every tile anew.
+      ref={selected ? catchFocus : undefined}
       aria-label={t(isMain ? 'matchups.mainTile' : 'matchups.tile', { name, notes })}
       aria-current={selected ? 'page' : undefined}
       style={[styles.tile, selected && styles.selected]}
