@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { TwoColumns } from '../../components/TwoColumns';
 import { useActiveGame } from '../../context/games';
 import type { Game } from '../../services/games';
+import { useIsWide } from '../../styles/useTheme';
 import { MergeGamesOffer } from '../account/MergeGamesOffer';
 import { SyncPausedBanner } from '../account/SyncPausedBanner';
 import { FocusCard } from '../focus/FocusCard';
@@ -53,12 +54,16 @@ function Cards({ game }: { game: Game }): ReactElement {
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const game = useActiveGame();
+  const wide = useIsWide();
   return (
     <Screen
       large
       anyGame
+      searchBox
       title={t('home.title')}
-      actions={[{ icon: 'search', label: t('sections.Search'), onPress: () => go('Search') }]}
+      actions={
+        wide ? [] : [{ icon: 'search', label: t('sections.Search'), onPress: () => go('Search') }]
+      }
     >
       <Page fullWidth>
         <SyncPausedBanner dismissible />

@@ -9,6 +9,7 @@ import { go, goBack } from '../navigate';
 import { isFront, sectionsOf, tabOf, type RouteName, type Section } from '../routes';
 import { GameMenu } from './GameMenu';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { SearchBox } from './SearchBox';
 
 /** True inside the detail pane of a wide `SplitScreen`. */
 export const InPane = createContext(false);
@@ -19,11 +20,13 @@ export interface ScreenProps extends Pick<
 > {
   /** For a section that shows no one game's records, and so needs no game switcher. */
   anyGame?: boolean;
+  /** Puts a search box in the header of a wide screen. */
+  searchBox?: boolean;
   children?: ReactNode;
 }
 
 /** A screen's frame. A section gets the game switcher and its siblings' tabs; the rest get Back. */
-export function Screen({ anyGame, children, ...header }: ScreenProps): ReactElement {
+export function Screen({ anyGame, searchBox, children, ...header }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
@@ -41,6 +44,7 @@ export function Screen({ anyGame, children, ...header }: ScreenProps): ReactElem
     >
       <ScreenHeader {...header} inPane={inPane} onBack={front || inPane ? undefined : goBack}>
         {front && !anyGame && <GameMenu section={name as Section} />}
+        {searchBox && wide && <SearchBox />}
       </ScreenHeader>
       {front && !wide && siblings.length > 1 && (
         <Tabs

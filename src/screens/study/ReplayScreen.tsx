@@ -40,6 +40,7 @@ function ReplayStudy({ replay }: { replay: Replay }): ReactElement {
   usePlayerKeys(useIsFocused() && hasPicture, minimize);
   return (
     <Screen
+      searchBox
       title={replay.title}
       actions={
         hasPicture ? [{ icon: 'chevron-down', label: t('video.minimize'), onPress: minimize }] : []
