@@ -26,6 +26,12 @@
           background: #0f172a;
         }
       }
+      html:lang(ja) {
+        word-break: auto-phrase;
+      }
+      html:lang(ko) {
+        word-break: keep-all;
+      }
       body {
         overflow: hidden;
       }

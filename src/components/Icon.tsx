@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../styles/theme';
-import { useTheme } from '../styles/useTheme';
+import { useIsCrowded, useTheme } from '../styles/useTheme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -26,7 +26,7 @@ export function Icon({ name, size = 22, tone, color }: Props): ReactElement {
   );
 }
 
-/** An icon on a tinted square, as rows lead with. */
+/** An icon on a tinted square. */
 export function IconSquare({ name, size = 44, tone = 'cyan' }: Omit<Props, 'color'>): ReactElement {
   const backgroundColor = useTheme().tint[tone];
   return (
@@ -39,6 +39,11 @@ export function IconSquare({ name, size = 44, tone = 'cyan' }: Omit<Props, 'colo
       <Icon name={name} size={size / 2} tone={tone} />
     </View>
   );
+}
+
+/** The square that a row leads with, unless the words need its room. */
+export function RowIcon(props: Pick<Props, 'name' | 'tone'>): ReactElement | null {
+  return useIsCrowded() ? null : <IconSquare {...props} />;
 }
 
 const styles = StyleSheet.create({ square: { alignItems: 'center', justifyContent: 'center' } });

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { space, type Tone } from '../styles/theme';
 import { makeStyles } from '../styles/useTheme';
-import { Icon, IconSquare, type IconName } from './Icon';
+import { Icon, RowIcon, type IconName } from './Icon';
 import { Column, Inline } from './Layout';
+import { RowButton, rowLayout } from './RowButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -37,7 +37,7 @@ export function Row({
   const styles = useStyles();
   const content = (
     <>
-      {icon && <IconSquare name={icon} tone={tone} />}
+      {icon && <RowIcon name={icon} tone={tone} />}
       <Column grow gap={2}>
         {!!overline && (
           <Text variant="small" tone="muted">
@@ -60,15 +60,15 @@ export function Row({
   return (
     <Inline gap={0} style={[selected && styles.selected, !!controls && styles.withControls]}>
       {onPress ? (
-        <Touchable
+        <RowButton
           aria-current={selected ? 'page' : undefined}
           style={styles.main}
           onPress={onPress}
         >
           {content}
-        </Touchable>
+        </RowButton>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={[rowLayout, styles.main]}>{content}</View>
       )}
       {controls}
     </Inline>
@@ -76,15 +76,7 @@ export function Row({
 }
 
 const useStyles = makeStyles((theme) => ({
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.gap,
-    paddingHorizontal: space.md,
-    paddingVertical: space.gap,
-    outlineOffset: -2,
-  },
+  main: { flex: 1 },
   withControls: { paddingRight: space.sm },
   selected: { backgroundColor: theme.tint.cyan },
 }));

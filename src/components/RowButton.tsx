@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { space } from '../styles/theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -18,3 +18,5 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
 });
+
+export const rowLayout: ViewStyle = styles.row;

@@ -1,10 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space } from '../styles/theme';
-import { makeStyles, useTheme } from '../styles/useTheme';
+import { makeStyles } from '../styles/useTheme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { Input } from './Input';
 
 interface Props extends Omit<TextInputProps, 'onChange'> {
   label: string;
@@ -18,16 +19,15 @@ export function SearchField({ label, onChange, ...rest }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.box}>
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={useTheme().ink.muted}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={onChange}
-        style={styles.input}
+        style={[styles.input, rest.value === '' && styles.empty]}
         {...rest}
       />
       <View style={styles.icon}>
@@ -58,6 +58,7 @@ const useStyles = makeStyles((theme) => ({
     borderWidth: 1,
     borderRadius: radius.md,
   },
+  empty: { paddingRight: space.sm },
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.xs },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { space } from '../styles/theme';
+import { BAR_TEXT_SCALE, space } from '../styles/theme';
 import { makeStyles } from '../styles/useTheme';
 import type { ChoiceProps } from './Chip';
 import { Text } from './Text';
@@ -21,7 +21,12 @@ export function Tabs<Value>({ options, value, onChange }: ChoiceProps<Value>): R
             style={[styles.tab, selected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
-            <Text variant="label" tone={selected ? 'cyan' : 'muted'} centered>
+            <Text
+              variant="label"
+              tone={selected ? 'cyan' : 'muted'}
+              centered
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

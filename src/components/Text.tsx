@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { getFontScale, scaled } from '../platform/textSize';
 import { MONO_FONT, type Tone } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 
@@ -18,14 +19,23 @@ export function Text({
   tone,
   color,
   centered,
+  numberOfLines,
   style,
   ...rest
 }: Props): ReactElement {
   const theme = useTheme();
   const ink = { color: color ?? (tone ? theme.ink[tone] : theme.text) };
+  const most = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? Infinity);
+  const scale = Math.min(getFontScale(), most);
   return (
     <NativeText
-      style={[styles.base, variants[variant], ink, centered && styles.centered, style]}
+      style={scaled(
+        [styles.base, variants[variant], ink, centered && styles.centered, style],
+        scale,
+      )}
+      // Larger text gets more lines, so that it shows no fewer words.
+      numberOfLines={numberOfLines && Math.max(numberOfLines, Math.round(numberOfLines * scale))}
+      lineBreakStrategyIOS="hangul-word"
       {...rest}
     />
   );

@@ -1,8 +1,9 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
+import type { TextInput, TextInputKeyPressEvent, TextInputProps } from 'react-native';
 import { MONO_FONT, radius, size, space } from '../styles/theme';
-import { makeStyles, useTheme } from '../styles/useTheme';
+import { makeStyles } from '../styles/useTheme';
 import { Field, type Binding, type FieldProps } from './Field';
+import { Input } from './Input';
 
 export interface TextFieldProps
   extends Binding<string>, FieldProps, Omit<TextInputProps, 'value' | 'onChange' | 'maxLength'> {
@@ -23,7 +24,6 @@ export function TextField({
   ...rest
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
   const submitOnCtrlEnter = (event: TextInputKeyPressEvent): void => {
     const { key, ctrlKey, metaKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
     if (key !== 'Enter' || isComposing || !(ctrlKey || metaKey)) return;
@@ -32,10 +32,9 @@ export function TextField({
   };
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
-      <TextInput
+      <Input
         aria-label={label}
         aria-invalid={!!error}
-        placeholderTextColor={theme.ink.muted}
         onChangeText={onChange}
         onKeyPress={submitOnCtrlEnter}
         onSubmitEditing={rest.multiline ? undefined : () => onSubmit?.()}

@@ -8,12 +8,14 @@ import { Touchable } from '../components/Touchable';
 import { useChrome } from '../context/chrome';
 import { go } from '../screens/navigate';
 import { TAB_NAMES, TABS } from '../screens/routes';
-import { makeStyles } from '../styles/useTheme';
+import { size, space } from '../styles/theme';
+import { makeStyles, useIsSideways } from '../styles/useTheme';
 
 /** The phone's five tabs. Tapping the open one returns to its first section. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const sideways = useIsSideways();
   useEffect(() => () => useChrome.setState({ tabBarHeight: 0 }), []);
   return (
     <View
@@ -31,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={tab}
               role="tab"
               aria-selected={selected}
-              style={styles.tab}
+              style={[styles.tab, sideways && styles.low]}
               onPress={() => (selected ? go(sections[0]) : navigation.navigate(tab))}
             >
               <Icon name={selected ? icon : `${icon}-outline`} size={25} tone={tone} />
@@ -50,4 +52,5 @@ const useStyles = makeStyles((theme) => ({
   bar: { backgroundColor: theme.card, borderTopWidth: 1, borderColor: theme.line },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 60, outlineOffset: -2 },
+  low: { flexDirection: 'row', gap: space.sm, minHeight: size.target },
 }));

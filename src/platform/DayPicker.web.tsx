@@ -21,7 +21,7 @@ export function DayPicker({ label, day, onChange }: DayPickerProps): ReactElemen
         borderRadius: radius.md,
         background: theme.page,
         color: theme.text,
-        font: '16px -apple-system, "Segoe UI", Roboto, sans-serif',
+        font: 'max(16px, 1rem) -apple-system, "Segoe UI", Roboto, sans-serif',
       }}
     />
   );

@@ -106,4 +106,6 @@ export const size = {
   listPane: 360,
   wide: 900,
 } as const;
+/** How far text grows in headers and tabs, which would otherwise crowd out what they head. */
+export const BAR_TEXT_SCALE = 1.4;
 export const MONO_FONT = 'IBMPlexMono_600SemiBold';

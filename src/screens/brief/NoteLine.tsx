@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { IconSquare, type IconName } from '../../components/Icon';
+import { RowIcon, type IconName } from '../../components/Icon';
 import { Column, Inline } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -34,7 +34,7 @@ interface Props {
 export function NoteLine({ match, icon, tone, text, detail, children }: Props): ReactElement {
   return (
     <Inline gap={space.gap} style={styles.line}>
-      <IconSquare name={icon} tone={tone} />
+      <RowIcon name={icon} tone={tone} />
       <Column grow gap={2}>
         <LiveText text={text} gameId={match.gameId} characterIds={[match.theirId, match.myId]} />
         {!!detail && (

@@ -78,7 +78,7 @@ export function DeletedScreen(): ReactElement {
           <EmptyState
             icon={part === 'records' ? 'trash-outline' : 'git-compare-outline'}
             message={t(`deleted.empty.${part}`, { count: DAYS_KEPT })}
-            action={{ kind: 'secondary', label: t('common.goBack'), onPress: goBack }}
+            action={{ label: t('common.goBack'), onPress: goBack }}
           />
         }
       />

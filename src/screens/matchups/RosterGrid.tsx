@@ -7,6 +7,7 @@ import { SearchField } from '../../components/SearchField';
 import { useCharacters, useMainCharacter } from '../../context/games';
 import { useLive } from '../../context/live';
 import { fold } from '../../domain/text';
+import { useFontScale } from '../../platform/textSize';
 import type { Character } from '../../services/characters';
 import type { Game } from '../../services/games';
 import { size, space } from '../../styles/theme';
@@ -20,7 +21,8 @@ const SMALL_ROSTER = 6;
 const ROW_HEIGHT = 136;
 
 function useColumns(besidePane: boolean): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const roomy = useIsWide() && !besidePane;
   const room = besidePane ? size.listPane : width - (roomy ? size.sidebar : 0);
   return Math.max(1, Math.floor(room / ((roomy ? 150 : 116) * Math.sqrt(fontScale))));

@@ -8,16 +8,19 @@ import { Column, Inline } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { FRAME_COLUMNS, frameText, type Move } from '../../domain/frames/move';
 import { safetyOf } from '../../domain/frames/safety';
+import { useFontScale } from '../../platform/textSize';
 import { radius, space } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 
 /** The most characters that fit a tile in large type. */
 const SHORT_CELL = 6;
+const TILE_WIDTH = 78;
 
 /** A move's input and name over its three figures. */
 export function MoveCard({ move, safeLimit }: { move: Move; safeLimit: number }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const flexBasis = TILE_WIDTH * useFontScale();
   const safety = safetyOf(move.onBlock, safeLimit);
   const { tone, icon } = SAFETY_LOOK[safety];
   const extras = (['hitLevel', 'damage'] as const).filter((column) => move[column]);
@@ -46,7 +49,10 @@ export function MoveCard({ move, safeLimit }: { move: Move; safeLimit: number })
               key={column}
               accessible
               gap={space.xs}
-              style={[styles.tile, { backgroundColor: marked ? theme.tint[marked] : theme.page }]}
+              style={[
+                styles.tile,
+                { flexBasis, backgroundColor: marked ? theme.tint[marked] : theme.page },
+              ]}
             >
               <Text variant="caption" tone={marked ?? 'muted'} centered>
                 {t(`frames.columns.${column}`)}
@@ -86,7 +92,6 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: 78,
     paddingHorizontal: space.xs,
     paddingVertical: space.gap,
     borderRadius: radius.md,

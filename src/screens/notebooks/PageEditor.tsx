@@ -1,7 +1,8 @@
 import { useContext, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, View, type TextInput } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
+import { Input } from '../../components/Input';
 import { Column, Inline } from '../../components/Layout';
 import { FloatingHeight } from '../../components/Page';
 import { Text } from '../../components/Text';
@@ -9,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { FORMATS } from '../../domain/markdown/formats';
 import { PAGE_LIMIT } from '../../domain/records/notes';
 import { radius, size, space } from '../../styles/theme';
-import { makeStyles, useTheme } from '../../styles/useTheme';
+import { makeStyles } from '../../styles/useTheme';
 import { useTextEdits } from '../shared/useTextEdits';
 import { PageNotices } from './PageNotices';
 import type { PageText } from './usePageText';
@@ -27,7 +28,6 @@ const TOOLS: { format: keyof typeof FORMATS; icon?: IconName; letter?: string }[
 export function PageEditor({ page }: { page: PageText }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const theme = useTheme();
   const marginBottom = useContext(FloatingHeight);
   const input = useRef<TextInput>(null);
   const { apply, inputProps } = useTextEdits(page.text, page.change, { startAtEnd: true });
@@ -54,14 +54,13 @@ export function PageEditor({ page }: { page: PageText }): ReactElement {
               </Touchable>
             ))}
           </Inline>
-          <TextInput
+          <Input
             ref={input}
             multiline
             autoFocus
             aria-label={t('notebooks.pageText')}
             aria-invalid={page.tooLong}
             placeholder={t('notebooks.prompt')}
-            placeholderTextColor={theme.ink.muted}
             value={page.text}
             onChangeText={page.change}
             style={styles.input}

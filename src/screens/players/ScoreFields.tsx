@@ -51,4 +51,4 @@ export function ScoreFields({
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: space.xs } });

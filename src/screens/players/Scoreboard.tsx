@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Inline } from '../../components/Layout';
@@ -10,10 +10,8 @@ import { useList, useLive } from '../../context/live';
 import { useFormat } from '../../context/useFormat';
 import { withRecords, type Profile } from '../../services/players';
 import { radius, space } from '../../styles/theme';
+import { useIsCrowded, useIsNarrow } from '../../styles/useTheme';
 import { SetBadge } from './SetBadge';
-
-/** On the smallest phones the names need the room that the figures would take. */
-const useIsCramped = (): boolean => useWindowDimensions().width < 375;
 
 export interface Fighter {
   character?: string | null;
@@ -23,6 +21,7 @@ export interface Fighter {
 
 function Side({ name, character, onPick }: Fighter & { name: string }): ReactElement {
   const { t } = useTranslation();
+  const side = [styles.side, !useIsCrowded() && styles.half];
   const words = (
     <>
       <Text variant="strong" centered>
@@ -37,11 +36,11 @@ function Side({ name, character, onPick }: Fighter & { name: string }): ReactEle
     </>
   );
   return onPick ? (
-    <Touchable style={styles.side} onPress={onPick}>
+    <Touchable style={side} onPress={onPick}>
       {words}
     </Touchable>
   ) : (
-    <View style={styles.side}>{words}</View>
+    <View style={side}>{words}</View>
   );
 }
 
@@ -52,10 +51,10 @@ function Tally({ rival }: { rival: Profile }): ReactElement | null {
     useLive(['rivalRecord', rival], ['rivalSets'], (db) => withRecords(db, [rival]), {
       keepPrevious: true,
     }) ?? [];
-  const cramped = useIsCramped();
+  const narrow = useIsNarrow();
   if (!player) return null;
   const { wins, losses } = player.record;
-  const size = !cramped && `${wins}${losses}`.length <= 3 && styles.large;
+  const size = !narrow && `${wins}${losses}`.length <= 3 && styles.large;
   return (
     <View
       accessible
@@ -65,7 +64,7 @@ function Tally({ rival }: { rival: Profile }): ReactElement | null {
     >
       <Text variant="display" centered maxFontSizeMultiplier={1.2} style={size}>
         {format.number(wins)}
-        <Text variant="display" tone="muted" style={size}>
+        <Text variant="display" tone="muted" maxFontSizeMultiplier={1.2} style={size}>
           –
         </Text>
         {format.number(losses)}
@@ -76,11 +75,11 @@ function Tally({ rival }: { rival: Profile }): ReactElement | null {
 
 function RecentForm({ profileId }: { profileId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const limit = useIsCramped() ? 4 : 5;
+  const limit = useIsNarrow() ? 4 : 5;
   const sets = useList('rivalSets', { where: { profileId }, descending: true, limit });
   if (!sets?.length) return null;
   return (
-    <Inline wrap gap={6} role="group" aria-label={t('rivalry.form')} style={styles.centered}>
+    <Inline wrap gap={6} role="group" aria-label={t('rivalry.form')} style={styles.form}>
       {sets.map((set) => <SetBadge key={set.id} set={set} />).reverse()}
     </Inline>
   );
@@ -97,17 +96,18 @@ interface Props {
 /** You against them, with the record between and the last sets below. */
 export function Scoreboard({ player, mine, theirs, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const stacked = useIsCrowded();
+  const tally = player?.isRival && <Tally rival={player} />;
+  const versus = (
+    <Text variant="title" tone="muted">
+      {t('rivalry.versus')}
+    </Text>
+  );
   return (
     <Card style={styles.board}>
-      <Inline style={styles.sides}>
+      <Inline style={[styles.sides, stacked && styles.stacked]}>
         <Side name={t('rivalry.you')} {...mine} />
-        {player?.isRival ? (
-          <Tally rival={player} />
-        ) : (
-          <Text variant="title" tone="muted">
-            {t('rivalry.versus')}
-          </Text>
-        )}
+        {tally || versus}
         <Side name={player?.handle ?? t('rivalry.opponent')} {...theirs} />
       </Inline>
       {player?.isRival && <RecentForm profileId={player.id} />}
@@ -121,6 +121,9 @@ const styles = StyleSheet.create({
   sides: { minHeight: 56 },
   tally: { maxWidth: '50%' },
   large: { fontSize: 44 },
-  side: { flex: 1, gap: 2, borderRadius: radius.sm },
+  stacked: { flexDirection: 'column', gap: 0 },
+  half: { flex: 1 },
+  side: { maxWidth: '100%', gap: 2, borderRadius: radius.sm },
+  form: { justifyContent: 'center', marginHorizontal: -space.sm },
   centered: { justifyContent: 'center' },
 });

@@ -11,6 +11,7 @@ import { frameText, type FrameColumn, type Move } from '../../domain/frames/move
 import { DEFAULT_SAFE_LIMIT } from '../../domain/records/games';
 import { partsOf } from '../../domain/search/excerpt';
 import { findMatches } from '../../domain/search/matches';
+import { useFontScale } from '../../platform/textSize';
 import type { Quoted } from '../../services/hits';
 import { space } from '../../styles/theme';
 import { openRecord } from '../shared/openRecord';
@@ -20,6 +21,7 @@ export function MoveResult({ hit, query }: { hit: Quoted; query: string }): Reac
   const { t } = useTranslation();
   const move = hit.record as Move;
   const game = useGames()?.find(({ id }) => id === move.gameId);
+  const fontScale = useFontScale();
   const figure = (column: FrameColumn, value?: ReactNode): ReactElement => (
     <Column gap={2} style={styles.figure}>
       <Text variant="caption" tone="muted">
@@ -43,7 +45,7 @@ export function MoveResult({ hit, query }: { hit: Quoted; query: string }): Reac
           <Excerpt variant="small" parts={partsOf(move.name, findMatches(move.name, query))} />
         )}
       </Column>
-      <Inline style={styles.figures}>
+      <Inline style={[styles.figures, { flexBasis: 204 * fontScale }]}>
         {figure('startup')}
         {figure(
           'onBlock',
@@ -61,7 +63,7 @@ export function MoveResult({ hit, query }: { hit: Quoted; query: string }): Reac
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm },
   words: { flexGrow: 2, flexBasis: 110 },
-  figures: { flexGrow: 1, flexBasis: 204, alignItems: 'flex-start' },
+  figures: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   figure: { flex: 1 },
   value: { paddingVertical: 2 },
   note: { width: '100%' },

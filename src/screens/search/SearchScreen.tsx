@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
@@ -31,8 +31,6 @@ export function SearchScreen(): ReactElement {
   const tooLong = text.length > QUERY_LIMIT;
   const results = useSearch({ ...extent, query: tooLong ? '' : text.trim() });
   const field = useRef<TextInput>(null);
-  // react-native-web rewinds the caret just after `autoFocus`, which scrambles a quick first key.
-  useEffect(() => field.current?.focus(), []);
   useShortcuts({ '$mod+k': () => field.current?.focus() }, useIsFocused());
 
   const change = (typed: string): void => {
@@ -53,7 +51,7 @@ export function SearchScreen(): ReactElement {
       <Column style={styles.top}>
         <SearchField
           ref={field}
-          autoFocus={Platform.OS !== 'web'}
+          autoFocus
           label={t('searchAll.label')}
           value={text}
           onChange={change}

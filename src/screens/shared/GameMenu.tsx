@@ -7,7 +7,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { setActiveGame, useActiveGame, useGames } from '../../context/games';
-import { radius, space } from '../../styles/theme';
+import { BAR_TEXT_SCALE, radius, space } from '../../styles/theme';
 import { makeStyles, useIsWide, useTheme } from '../../styles/useTheme';
 import { go } from '../navigate';
 import type { Section } from '../routes';
@@ -48,7 +48,12 @@ export function GameMenu({ section }: { section: Section }): ReactElement | null
         style={styles.pill}
         onPress={() => setOpen(true)}
       >
-        <Text variant="label" color={onHeader} numberOfLines={1}>
+        <Text
+          variant="label"
+          color={onHeader}
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {active.name}
         </Text>
         <Icon name="caret-down" size={12} color={onHeader} />
@@ -72,11 +77,10 @@ export function GameMenu({ section }: { section: Section }): ReactElement | null
 const useStyles = makeStyles(() => ({
   chips: { flexShrink: 1, marginRight: space.sm },
   pill: {
-    flexShrink: 3,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    maxWidth: 170,
+    maxWidth: '38%',
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Excerpt } from '../../components/Excerpt';
-import { Icon, IconSquare, type IconName } from '../../components/Icon';
+import { Icon, RowIcon, type IconName } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { RowButton } from '../../components/RowButton';
 import { Text } from '../../components/Text';
@@ -33,7 +33,7 @@ export function HitRow({ hit }: { hit: Quoted }): ReactElement {
   const [icon, tone] = LOOKS[type] ?? ['document-text-outline', 'cyan'];
   return (
     <RowButton onPress={() => openRecord(type, record)}>
-      <IconSquare name={icon} tone={tone} />
+      <RowIcon name={icon} tone={tone} />
       <Column grow gap={2}>
         {!!place && (
           <Text variant="small" tone="muted" numberOfLines={1}>

@@ -8,8 +8,8 @@ import { Inline } from '../../components/Layout';
 import { MenuSheet, type Action } from '../../components/MenuSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { radius, space } from '../../styles/theme';
-import { makeStyles, useIsWide, useTheme } from '../../styles/useTheme';
+import { BAR_TEXT_SCALE, radius, size, space } from '../../styles/theme';
+import { makeStyles, useIsSideways, useIsWide, useTheme } from '../../styles/useTheme';
 
 export interface HeaderProps {
   title: string;
@@ -42,6 +42,7 @@ export function ScreenHeader({
   const { top } = useSafeAreaInsets();
   const [menuOpen, setMenuOpen] = useState(false);
   const onPage = useIsWide() || large;
+  const sideways = useIsSideways();
   const color = onPage ? theme.text : theme.onHeader;
   const heading = (
     <Text
@@ -50,6 +51,7 @@ export function ScreenHeader({
       variant={onPage ? (inPane ? 'title' : 'display') : 'heading'}
       color={color}
       numberOfLines={2}
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
     >
       {title}
     </Text>
@@ -57,7 +59,7 @@ export function ScreenHeader({
 
   return (
     <View style={[!onPage && styles.bar, !inPane && { paddingTop: top }]}>
-      <Inline gap={0} style={[styles.line, onPage && styles.onPage]}>
+      <Inline gap={0} style={[styles.line, sideways && styles.low, onPage && styles.onPage]}>
         {onBack && (
           <IconButton icon="chevron-back" label={t('common.back')} color={color} onPress={onBack} />
         )}
@@ -92,6 +94,7 @@ export function ScreenHeader({
 const useStyles = makeStyles((theme) => ({
   bar: { backgroundColor: theme.header },
   line: { minHeight: 60, paddingHorizontal: space.sm },
+  low: { minHeight: size.target },
   onPage: { paddingTop: space.md },
   title: { flexGrow: 1, flexShrink: 1, paddingRight: space.sm },
   indented: { paddingLeft: space.sm },

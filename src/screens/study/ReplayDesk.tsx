@@ -11,6 +11,7 @@ import {
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { usePlayer } from '../../context/player';
+import { useFontScale } from '../../platform/textSize';
 import type { Replay } from '../../services/studyQueue';
 import { space } from '../../styles/theme';
 import { ReplayNotes } from './notes/ReplayNotes';
@@ -30,7 +31,7 @@ export function ReplayDesk({ replay }: { replay: Replay }): ReactElement {
   const hasPicture = useHasPicture(replay);
   const steps = usePlayer((player) => !!player.frameRate);
   const { width, height } = room ?? window;
-  const { notesWidth, videoHeight, roomy } = deskLayout(width, height, window.fontScale);
+  const { notesWidth, videoHeight, roomy } = deskLayout(width, height, useFontScale());
   const beside = notesWidth !== null;
 
   const timeline = <Timeline replayId={replay.id} />;

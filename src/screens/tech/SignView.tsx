@@ -47,7 +47,7 @@ function Arrow({ direction, held, size }: ArrowProps): ReactElement {
   );
 }
 
-/** One arrow, button or stance. */
+/** One arrow, button or stance. Its letters follow `size` alone, so that a button stays round. */
 export function SignView({ sign, size }: { sign: Sign; size: number }): ReactElement {
   const theme = useTheme();
   if (sign.kind === 'direction') return <Arrow {...sign} size={size} />;
@@ -62,14 +62,18 @@ export function SignView({ sign, size }: { sign: Sign; size: number }): ReactEle
   const type = { fontSize: size * 0.54 };
   if (sign.kind === 'join') {
     return (
-      <Text variant="strong" tone="muted" style={type}>
+      <Text allowFontScaling={false} variant="strong" tone="muted" style={type}>
         {sign.label}
       </Text>
     );
   }
   if (sign.kind === 'state') {
     return (
-      <Text variant="mono" style={[type, styles.state, { backgroundColor: theme.tint.muted }]}>
+      <Text
+        allowFontScaling={false}
+        variant="mono"
+        style={[type, styles.state, { backgroundColor: theme.tint.muted }]}
+      >
         {sign.label}
       </Text>
     );
@@ -79,7 +83,7 @@ export function SignView({ sign, size }: { sign: Sign; size: number }): ReactEle
   const face = { minWidth: size, minHeight: size, backgroundColor: darkTheme.ink[tone ?? 'muted'] };
   return (
     <View style={[styles.button, face]}>
-      <Text variant="mono" color={theme.onFill} style={type}>
+      <Text allowFontScaling={false} variant="mono" color={theme.onFill} style={type}>
         {sign.held ? `[${sign.label}]` : sign.label}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Text, type TextVariant } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { radius, space, type Tone } from '../../styles/theme';
-import { useTheme } from '../../styles/useTheme';
+import { useIsCrowded, useTheme } from '../../styles/useTheme';
 
 interface Props extends TouchableProps {
   label?: string;
@@ -24,13 +24,14 @@ export function BigButton({
   ...rest
 }: Props): ReactElement {
   const theme = useTheme();
+  const crowded = useIsCrowded();
   const color = tone ? theme.ink[tone] : theme.onFill;
   const fill = tone
     ? { backgroundColor: theme.tint[tone], borderColor: color }
     : { backgroundColor: theme.primary, borderColor: theme.primary };
   return (
     <Touchable style={[styles.button, fill, style]} {...rest}>
-      {icon && <Icon name={icon} size={26} color={color} />}
+      {icon && !(crowded && label) && <Icon name={icon} size={26} color={color} />}
       {!!label && (
         <Text variant={variant} color={color} centered selectable={false}>
           {label}

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../../styles/theme';
+import { useTextWidth } from '../../../styles/useTheme';
 
 /** `stacked` gives the input a line of its own; `roomy` adds the hit level and damage. */
 export type TableLayout = 'stacked' | 'usual' | 'roomy';
@@ -8,9 +9,9 @@ const USUAL_FROM = 350;
 const ROOMY_FROM = 1240;
 
 export function useTableLayout(): TableLayout {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < USUAL_FROM) return 'stacked';
-  return width / fontScale < ROOMY_FROM ? 'usual' : 'roomy';
+  const width = useTextWidth();
+  if (width < USUAL_FROM) return 'stacked';
+  return width < ROOMY_FROM ? 'usual' : 'roomy';
 }
 
 const share = (flex: number): { flex: number; minWidth: number } => ({ flex, minWidth: 0 });

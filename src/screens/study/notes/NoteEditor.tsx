@@ -11,6 +11,7 @@ import { holdPlayback } from '../../../context/playerActions';
 import { useForm } from '../../../context/useForm';
 import { tagLabel } from '../../../domain/quickTags';
 import { formatTimecode, requireTimecode } from '../../../domain/timecode';
+import { useFontScale } from '../../../platform/textSize';
 import { useDismissKey } from '../../../platform/useDismissKey';
 import { saveReplayNote, type ReplayNote } from '../../../services/replays';
 import type { Replay } from '../../../services/studyQueue';
@@ -19,6 +20,9 @@ import { FormNotices } from '../../shared/FormSheet';
 
 /** A saved note, or the stamp that a new one starts from. */
 export type NoteStart = Pick<ReplayNote, 'timeSec' | 'body' | 'tags'> & { id?: string };
+
+/** Enough for 12:34:56. */
+const TIMECODE_WIDTH = 80;
 
 interface Props {
   replay: Replay;
@@ -31,6 +35,7 @@ interface Props {
 /** Writes a note in place, so that the frame it is about stays in view. The video waits meanwhile. */
 export function NoteEditor({ replay, start, quickTags, keys, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const timeWidth = space.md + TIMECODE_WIDTH * useFontScale();
   const form = useForm({
     draftKey: `replayNote:${start.id ?? `new:${replay.id}`}`,
     initial: { body: start.body, tags: start.tags, timeSec: formatTimecode(start.timeSec) },
@@ -74,10 +79,10 @@ export function NoteEditor({ replay, start, quickTags, keys, onClose }: Props): 
             keyboardType="numbers-and-punctuation"
             label={t('replay.time')}
             aria-invalid={!!timeError}
-            style={styles.time}
+            style={[styles.time, { width: timeWidth }]}
             {...timeField}
           />
-          <Button grow label={t('common.save')} onPress={form.submit} />
+          <Button grow label={t('common.save')} style={styles.save} onPress={form.submit} />
           <IconButton
             icon="close"
             tone="muted"
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
   },
   body: { minHeight: 72 },
   line: { alignItems: 'flex-end' },
-  time: { width: 112 },
+  time: { paddingRight: 0 },
+  save: { paddingHorizontal: space.xs },
   cancel: { marginBottom: 3 },
 });

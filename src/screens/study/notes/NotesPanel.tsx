@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, useWindowDimensions, type View } from 'react-native';
+import { KeyboardAvoidingView, type View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Inline } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useFontScale } from '../../../platform/textSize';
 import { useDismissKey } from '../../../platform/useDismissKey';
 import { useReturnFocus } from '../../../platform/useReturnFocus';
 import type { Replay } from '../../../services/studyQueue';
@@ -24,7 +25,7 @@ export function NotesPanel({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [height, setHeight] = useState(Infinity);
   const closeButton = useRef<View>(null);
   useReturnFocus();

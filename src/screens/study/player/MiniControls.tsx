@@ -9,7 +9,8 @@ import { usePlayer } from '../../../context/player';
 import { closePlayer } from '../../../context/playerActions';
 import { formatTimecode } from '../../../domain/timecode';
 import type { Replay } from '../../../services/studyQueue';
-import { radius, size, space } from '../../../styles/theme';
+import { BAR_TEXT_SCALE, radius, size, space } from '../../../styles/theme';
+import { useIsNarrow } from '../../../styles/useTheme';
 import { go } from '../../navigate';
 import { PlayButton } from './PlayButton';
 
@@ -24,15 +25,11 @@ interface Props {
 export function MiniControls({ replay, stacked, notesOpen, onNotes }: Props): ReactElement {
   const { t } = useTranslation();
   const clock = usePlayer(({ failure, time }) => (failure ? null : formatTimecode(time)));
-  const notes = (
-    <Button
-      compact
-      kind="plain"
-      label={t('replay.notes')}
-      aria-expanded={notesOpen}
-      style={styles.notes}
-      onPress={onNotes}
-    />
+  const toggle = { label: t('replay.notes'), 'aria-expanded': notesOpen, onPress: onNotes };
+  const notes = useIsNarrow() ? (
+    <IconButton icon="create-outline" tone="cyan" {...toggle} />
+  ) : (
+    <Button compact kind="plain" style={styles.notes} {...toggle} />
   );
   return (
     <View style={stacked ? styles.column : styles.row}>
@@ -41,10 +38,19 @@ export function MiniControls({ replay, stacked, notesOpen, onNotes }: Props): Re
         style={styles.title}
         onPress={() => go('Replay', { id: replay.id })}
       >
-        <Text variant={stacked ? 'label' : 'strong'} numberOfLines={stacked ? 3 : 1}>
+        <Text
+          variant={stacked ? 'label' : 'strong'}
+          numberOfLines={stacked ? 3 : 1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {replay.title}
         </Text>
-        <Text variant={clock ? 'monoSmall' : 'small'} tone="muted" numberOfLines={1}>
+        <Text
+          variant={clock ? 'monoSmall' : 'small'}
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {clock ?? t('video.unavailable')}
         </Text>
       </Touchable>

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Inline } from '../../../components/Layout';
+import { Column, Inline } from '../../../components/Layout';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import type { Reps } from '../../../domain/drills';
 import { space } from '../../../styles/theme';
+import { useIsCrowded } from '../../../styles/useTheme';
 
 /** Reps and, if the player counted them, successes. Read them with `readReps`. */
 export function RepFields(fields: Record<keyof Reps, Omit<TextFieldProps, 'label'>>): ReactElement {
   const { t } = useTranslation();
+  const beside = !useIsCrowded();
+  const Pair = beside ? Inline : Column;
   return (
-    <Inline gap={space.gap}>
-      <TextField grow mono inputMode="numeric" label={t('drills.reps')} {...fields.reps} />
+    <Pair gap={space.gap}>
+      <TextField grow={beside} mono inputMode="numeric" label={t('drills.reps')} {...fields.reps} />
       <TextField
-        grow
+        grow={beside}
         mono
         inputMode="numeric"
         label={t('drills.successes')}
         {...fields.successes}
       />
-    </Inline>
+    </Pair>
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useShortcuts } from '../../../platform/useShortcuts';
 import type { QuizCard } from '../../../services/quizzes';
 import { radius, space } from '../../../styles/theme';
-import { makeStyles, useTheme } from '../../../styles/useTheme';
+import { makeStyles, useIsSideways, useTheme } from '../../../styles/useTheme';
 import { OriginLink } from '../../shared/OriginLink';
 import { Verdicts } from '../Verdicts';
 
@@ -23,6 +23,8 @@ export function CardFace({ card, onMark }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { onFill } = useTheme();
+  const sideways = useIsSideways();
+  const half = sideways && styles.half;
   const [revealedId, setRevealedId] = useState<string>();
   const revealed = revealedId === card.id;
   const reveal = (): void => setRevealedId(card.id);
@@ -46,10 +48,10 @@ export function CardFace({ card, onMark }: Props): ReactElement {
 
   return (
     <>
-      <Card aria-live="polite" style={styles.card}>
-        <View style={[styles.side, styles.question]}>{side('question')}</View>
+      <Card aria-live="polite" style={[styles.card, sideways && styles.beside]}>
+        <View style={[styles.side, styles.question, half]}>{side('question')}</View>
         {revealed ? (
-          <View style={[styles.side, styles.answer]}>
+          <View style={[styles.side, styles.answer, half]}>
             {side('answer')}
             {card.origin && (
               <View style={styles.origin}>
@@ -58,7 +60,7 @@ export function CardFace({ card, onMark }: Props): ReactElement {
             )}
           </View>
         ) : (
-          <Touchable style={[styles.side, styles.cover]} onPress={reveal}>
+          <Touchable style={[styles.side, styles.cover, half]} onPress={reveal}>
             <Icon name="eye-outline" size={32} color={onFill} />
             <Text variant="heading" color={onFill}>
               {t('quizzes.reveal')}
@@ -87,6 +89,8 @@ const useStyles = makeStyles((theme) => ({
     borderRadius: radius.md,
   },
   question: { flexGrow: 4 },
+  beside: { flexDirection: 'row' },
+  half: { flexGrow: 1, flexBasis: 0, minHeight: 0, padding: space.sm },
   answer: { backgroundColor: theme.tint.cyan },
   cover: { backgroundColor: theme.primary },
   origin: { maxWidth: '100%' },

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
@@ -12,6 +12,7 @@ import { soundAllowed } from '../../../platform/soundAllowed';
 import { useShortcuts } from '../../../platform/useShortcuts';
 import type { Plan } from '../../../services/plans';
 import { radius, space } from '../../../styles/theme';
+import { useIsSideways } from '../../../styles/useTheme';
 import { RepButtons } from '../drills/RepButtons';
 import { Stage } from '../Stage';
 import { Countdown } from './Countdown';
@@ -20,9 +21,6 @@ import { StepTrack } from './StepTrack';
 import { Transport } from './Transport';
 import { useTicking } from './useRunClock';
 import { useRunControls } from './useRunControls';
-
-/** Below this height, a phone on its side has the controls beside the timer. */
-const SHORT_WINDOW = 520;
 
 interface Props {
   plan: Plan;
@@ -33,12 +31,11 @@ interface Props {
 
 export function RunningStep({ plan, run, step, place }: Props): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const sideways = useIsSideways();
   const drill = useRecord('drills', step.drillId);
   const audible = useTicking(soundAllowed);
   const controls = useRunControls(plan.id, place.index);
   const { steps, paused } = run;
-  const sideways = width > height && height < SHORT_WINDOW;
 
   const count = (reps: number): void => controls.countReps(step.drillId, reps);
   useShortcuts(
