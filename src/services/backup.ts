@@ -23,7 +23,7 @@ const PAGE = `
       'type', type, 'id', id, 'createdAt', created_at, 'updatedAt', updated_at,
       'deleted', json(iif(deleted, 'true', 'false')),
       'deletedWithParent', json(iif(deleted_with_parent, 'true', 'false')),
-      'fields', json(fields)), ',' || char(10)) AS lines
+      'fingerprint', fingerprint, 'fields', json(fields)), ',' || char(10)) AS lines
   FROM (SELECT rowid, * FROM records WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_PAGE})`;
 
 /** The whole workspace as the text of a backup file. No edit can slip in while it is read. */

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { RECORD_TYPES, type AnyFields, type RecordType } from '../domain/records';
 import { around } from './database/cascade';
+import { fingerprintOf } from './database/fingerprint';
 import { eraseLostTextsBefore, LOST_TEXTS } from './database/lostTexts';
 import type { Reader } from './database/reader';
 import { settleAfter } from './database/settle';
@@ -102,6 +103,7 @@ async function erase(tx: Transaction, roots: readonly Root[]): Promise<string[]>
     doomed.map((entry) => ({
       ...entry,
       fields: null,
+      fingerprint: fingerprintOf(entry),
       updatedAt: entry.updatedAt + 1,
       pending: true,
       authored: false,

@@ -1,5 +1,6 @@
 import { RECORD_TYPES } from '../../src/domain/records';
 import { eraseExpired } from '../../src/services/recentlyDeleted';
+import { mergeInto } from '../../src/services/sync/owner';
 import { createEveryRecord } from '../support/everyRecord';
 import { commitNow, DAY, deviceOf, inCloud, syncInTurn, twoDevices } from './devices';
 
@@ -32,7 +33,7 @@ it('erases content from the cloud and from the other device', async () => {
     Object.keys(await inCloud(account.user, 'techs', tech.id))
       .sort()
       .join(),
-  ).toBe('createdAt,deleted,deletedWithParent,id,syncedAt,updatedAt');
+  ).toBe('createdAt,deleted,deletedWithParent,fingerprint,id,syncedAt,updatedAt');
   expect(await a.contents()).toMatchObject([{ fields: null }, { fields: null }]);
   expect(await a.lostWords()).toEqual([]);
 });
@@ -51,6 +52,43 @@ it('keeps uploaded text on the device that erased its record without seeing it',
   await deleteForever(a, 'techs', tech);
   await syncInTurn(b, a, b);
   expect([await b.names('techs'), await a.lostWords()]).toEqual([[], ['Unseen']]);
+});
+
+it('keeps an edit that lands between a download and the upload of an erasure', async () => {
+  const { account, a, b, tech } = await twoDevices();
+  await b.edit('techs', tech, { name: 'Unseen' });
+  await deleteForever(a, 'techs', tech);
+  const commit = (...batch) => b.sync().then(() => account.remote.commit(...batch));
+  expect(await a.sync({ remote: { commit } })).toBe('synced');
+  await syncInTurn(b);
+  expect([await a.lostWords(), await b.lostWords()]).toEqual([['Unseen'], ['Unseen']]);
+});
+
+it.each(['the delete', 'a third device'])(
+  'keeps an uploaded edit that %s replaced before the erasure',
+  async (by) => {
+    const { account, a, b, tech } = await twoDevices();
+    const c = await deviceOf(account);
+    await syncInTurn(c);
+    await b.edit('techs', tech, { name: 'Unseen' });
+    if (by === 'a third device') {
+      await c.edit('techs', tech, { name: 'Seen' });
+      await syncInTurn(b, c, a);
+    }
+    await a.remove('techs', tech);
+    await syncInTurn(...(by === 'the delete' ? [b, a] : [a]));
+    await a.erase(tech);
+    await syncInTurn(a, b, c);
+    expect([await b.lostWords(), await c.lostWords()]).toEqual([['Unseen'], []]);
+  },
+);
+
+it('does not get erased words back by downloading them again', async () => {
+  const { account, a, tech } = await twoDevices();
+  await deleteForever(a, 'techs', tech);
+  await a.store.write((tx) => mergeInto(tx, account.user));
+  await syncInTurn(a);
+  expect(await a.lostWords()).toEqual([]);
 });
 
 it('spares what was written since when a deletion arrives more than 30 days late', async () => {

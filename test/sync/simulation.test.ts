@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { v4 as uuid } from 'uuid';
 import { declarationOf } from '../../src/domain/records';
 import { characterNamed } from '../../src/services/characters';
+import { listLostTexts } from '../../src/services/database/lostTexts';
 import { eraseForever, listDeletions, restoreDeletion } from '../../src/services/recentlyDeleted';
 import { mergeGames } from '../../src/services/sync/mergeGames';
 import { cut, DAY, deviceOf, proAccount, steppingClock, syncInTurn } from './devices';
@@ -18,12 +19,13 @@ function diceFor(seed) {
   return { below, pick: (list) => list[below(Math.max(1, list.length))] };
 }
 
-/** What a player does. `owed` holds each saved text, with its record, until they remove it. */
+/** What a player does. `owed` holds each saved text until they remove it. */
 function playerActions({ below, pick }, owed) {
   let texts = 0;
   async function write(save) {
     const text = `<${++texts}>`;
-    owed.set(text, (await save(text)).id);
+    await save(text);
+    owed.add(text);
   }
 
   async function add(tx) {
@@ -61,10 +63,12 @@ function playerActions({ below, pick }, owed) {
     const deletion = pick(await listDeletions(tx));
     if (!deletion) return;
     if (below(2)) return restoreDeletion(tx, deletion);
-    const before = await tx.entries('fields IS NOT NULL');
+    // The player gives up only the words that this device holds, not an edit made elsewhere.
+    const held = async () => JSON.stringify([await tx.entries('1'), await listLostTexts(tx)]);
+    const before = await held();
     await eraseForever(tx, deletion.ids);
-    const after = await tx.entriesById(before.map(({ id }) => id));
-    for (const [text, id] of owed) if (after.get(id)?.fields === null) owed.delete(text);
+    const after = await held();
+    for (const text of owed) if (before.includes(text) && !after.includes(text)) owed.delete(text);
   }
 
   async function tidy(tx) {
@@ -89,7 +93,7 @@ async function play(seed) {
   const devices = await Promise.all(
     [0, DAY, -DAY].map((skew) => deviceOf(account, { now: () => clock() + skew, newId })),
   );
-  const owed = new Map();
+  const owed = new Set();
   const actions = playerActions(dice, owed);
   const delayed = [];
   const { readPage, commit } = account.remote;
@@ -148,8 +152,8 @@ it.concurrent.each(SEEDS)('three devices converge and lose no edit: seed %d', as
   for (const device of devices) expect(await device.contents()).toEqual(contents);
 
   const lost = await Promise.all(devices.map((device) => device.lostWords()));
-  const reachable = JSON.stringify([contents, lost]);
-  expect([...owed.keys()].filter((text) => !reachable.includes(text))).toEqual([]);
+  const reachable = JSON.stringify([contents.filter(({ fields }) => !fields?.sameAs), lost]);
+  expect([...owed].filter((text) => !reachable.includes(text))).toEqual([]);
 
   const shown = contents.filter(({ deleted, fields }) => !deleted && !fields.sameAs);
   const parentIds = shown.flatMap(({ type, fields }) =>

@@ -1,5 +1,6 @@
 import { declarationOf, wordsOf, type AnyFields, type RecordType } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
+import { hasUnseenWords } from './fingerprint';
 import type { Reader } from './reader';
 import type { Entry, StoredEntry } from './rows';
 import { settleAfter } from './settle';
@@ -21,9 +22,9 @@ export interface LostText {
 /** Whether replacing a record takes away words that the player may want back. */
 export function losesText(ours: StoredEntry, theirs: Entry): boolean {
   if (!ours.authored || !ours.fields) return false;
-  // Erased content must be gone everywhere, unless whoever erased it cannot have seen it.
-  if (!theirs.fields && (ours.deleted || !ours.pending)) return false;
-  const kept = wordsOf(theirs.type, theirs.fields ?? {});
+  // Erased content must be gone everywhere, unless whoever erased it held other words.
+  if (!theirs.fields) return hasUnseenWords(ours, theirs);
+  const kept = wordsOf(theirs.type, theirs.fields);
   return wordsOf(ours.type, ours.fields).some((words) => !kept.includes(words));
 }
 

@@ -1,4 +1,4 @@
-import { wordsOf } from '../../domain/records';
+import { hasUnseenWords } from './fingerprint';
 import { keepLostTexts, losesText } from './lostTexts';
 import type { Reader } from './reader';
 import type { Entry, OnProgress, StoredEntry } from './rows';
@@ -88,7 +88,7 @@ async function takeWinners(tx: Transaction, source: Source, pairs: Pair[]): Prom
 function isErasedUnseen(pair: Pair): boolean {
   const { theirs, ours } = pair;
   if (!ours?.pending || ours.fields || wins('cloud', pair)) return false;
-  return wordsOf(theirs.type, theirs.fields ?? {}).length > 0;
+  return hasUnseenWords(theirs, ours);
 }
 
 /** Merges one page from the cloud. Call `settle` once the whole download is in. */

@@ -18,6 +18,7 @@ export const MIGRATIONS: readonly string[] = [
      second_parent_id TEXT,
      sort_key,
      search TEXT,               -- the record's words, folded
+     fingerprint TEXT,          -- of the words that were erased
      fields TEXT                -- JSON; null once a tombstone's content is erased
    );
    CREATE INDEX records_by_type ON records (type, deleted);

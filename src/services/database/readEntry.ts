@@ -13,6 +13,7 @@ const Candidate = v.object({
   deleted: v.boolean(),
   deletedWithParent: flag,
   fields: v.optional(v.unknown()),
+  fingerprint: v.fallback(v.optional(v.string()), undefined),
 });
 
 function soundFields(type: RecordType, fields: unknown): AnyFields | null {

@@ -14,6 +14,8 @@ export interface Entry extends Envelope {
   type: RecordType;
   /** Null once a tombstone's content is erased. */
   fields: AnyFields | null;
+  /** Of the words that were erased, so that a device with other words knows to keep them. */
+  fingerprint?: string;
 }
 
 /** An entry with this device's own marks. */
@@ -31,11 +33,12 @@ export interface Row {
   deleted_with_parent: number;
   pending: number;
   authored: number;
+  fingerprint: string | null;
   fields: string | null;
 }
 
 export const ROW_COLUMNS =
-  'id, type, created_at, updated_at, deleted, deleted_with_parent, pending, authored, fields';
+  'id, type, created_at, updated_at, deleted, deleted_with_parent, pending, authored, fingerprint, fields';
 const DERIVED_COLUMNS = 'game_id, parent_id, second_parent_id, sort_key, search';
 const ROWS_PER_STATEMENT = 500;
 
@@ -49,6 +52,7 @@ export function entryOf(row: Row): StoredEntry {
     deletedWithParent: row.deleted_with_parent === 1,
     pending: row.pending !== 0,
     authored: row.authored === 1,
+    fingerprint: row.fingerprint ?? undefined,
     fields: row.fields === null ? null : (JSON.parse(row.fields) as AnyFields),
   };
 }
@@ -72,6 +76,7 @@ function valuesOf(entry: StoredEntry): SqlValue[] {
     Number(entry.deletedWithParent),
     Number(entry.pending),
     Number(entry.authored),
+    entry.fields ? null : (entry.fingerprint ?? null),
     entry.fields && JSON.stringify(entry.fields),
     field('gameId'),
     field(parents?.[0]),

@@ -46,12 +46,12 @@ function answerTo<T>(request: Promise<T>): Promise<T> {
 }
 
 function documentOf(type: RecordType, snapshot: QueryDocumentSnapshot): CloudDocument {
-  const { id, createdAt, updatedAt, deleted, deletedWithParent, syncedAt, ...rest } =
+  const { id, createdAt, updatedAt, deleted, deletedWithParent, fingerprint, syncedAt, ...rest } =
     snapshot.data();
   const fields = Object.keys(rest).length > 0 ? rest : null;
   return {
     position: { syncedAt: textOf(syncedAt as Timestamp), id: snapshot.id },
-    entry: { type, id, createdAt, updatedAt, deleted, deletedWithParent, fields },
+    entry: { type, id, createdAt, updatedAt, deleted, deletedWithParent, fingerprint, fields },
   };
 }
 
@@ -63,9 +63,14 @@ export function firestoreRemote(firestore: Firestore, uid: string): Remote {
     try {
       const batch = writeBatch(firestore);
       for (const entry of entries) {
-        const data = { ...recordOf(entry), syncedAt: serverTimestamp() };
+        const { fields, fingerprint } = entry;
+        const data = {
+          ...recordOf(entry),
+          ...(fingerprint && { fingerprint }),
+          syncedAt: serverTimestamp(),
+        };
         // A merge keeps a newer app's fields. An erased record replaces its document instead.
-        batch.set(doc(user, entry.type, entry.id), data, { merge: entry.fields !== null });
+        batch.set(doc(user, entry.type, entry.id), data, { merge: fields !== null });
       }
       const moved = ['at', ...entries.map(({ type }) => type)];
       const times = Object.fromEntries(moved.map((name) => [name, serverTimestamp()]));
