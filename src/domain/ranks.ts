@@ -14,17 +14,20 @@ export type ScoredStep = RankStep & { points: number };
 
 export const isScored = (step: RankStep): step is ScoredStep => step.points !== null;
 
-/** Takes entries oldest first. Each character climbs a ladder of its own. */
+/** Takes entries oldest first. Each character climbs a ladder of its own, under its last spelling. */
 export function stepsOf(entries: readonly RankEntry[]): RankStep[] {
   const last = new Map<string | null, { points: number; label: string }>();
+  const spellings = new Map(entries.map(({ character }) => [fold(character ?? ''), character]));
   return entries.map((entry) => {
-    const { points, character } = entry;
-    if (points === null) return { ...entry, change: null, promoted: false };
+    const { points } = entry;
+    const character = spellings.get(fold(entry.character ?? '')) ?? null;
+    if (points === null) return { ...entry, character, change: null, promoted: false };
     const before = last.get(character);
     const label = fold(entry.rankLabel);
     last.set(character, { points, label });
     return {
       ...entry,
+      character,
       change: before ? points - before.points : null,
       promoted: !!before && label !== before.label && points > before.points,
     };

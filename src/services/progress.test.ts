@@ -94,3 +94,19 @@ it('files an entry under the roster’s spelling of its character', async () => 
   expect((await save('ＫＡＺＵＹＡ')).character).toBe('Kazuya');
   expect((await save(' ')).character).toBeNull();
 });
+
+it('draws one line for a character that two devices spelt differently', async () => {
+  const { store, gameId } = await logOf([
+    ['2027-01-10', 'Fujin', 300, 'kazuya'],
+    ['2027-03-10', 'Garyu', 100, 'ＫＡＺＵＹＡ'],
+    ['2027-03-20', 'Garyu', 150, 'Kazuya'],
+  ]);
+  expect((await standingsOf(store, gameId)).latest).toMatchObject([{ points: 150 }]);
+  const line = [null, -200, 50].map((change) => ({ change, character: 'Kazuya' }));
+  expect(await listSteps(store, { gameId }, {})).toMatchObject(line);
+  expect(await rankTrend(store, gameId)).toMatchObject(line);
+  expect(await summarise(store, { gameId, character: 'Kazuya' }, TODAY)).toMatchObject({
+    peak: { points: 300 },
+    monthChange: -150,
+  });
+});

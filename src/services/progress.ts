@@ -63,7 +63,7 @@ async function entriesBefore(db: Reader, entries: readonly RankEntry[]): Promise
     where: { gameId: first.gameId },
     to: first.date,
   });
-  const characters = [...new Set(entries.map(({ character }) => character))];
+  const characters = [...new Set(entries.map(({ character }) => character && fold(character)))];
   const rows = await db.sql<{ earlier: string | null }>(
     `SELECT (
        SELECT records.id ${sql} AND (sort_key, created_at, records.id) < (?, ?, ?)

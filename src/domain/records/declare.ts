@@ -10,6 +10,8 @@ interface Traits<Entries extends v.ObjectEntries> {
   text?: readonly Name<Entries>[];
   /** The field that lists are ordered by. Without one they run oldest first. */
   sortBy?: Name<Entries>;
+  /** A field holding a name that queries match whatever its case, accents or width. */
+  filedUnder?: Name<Entries>;
 }
 
 export interface Declaration<

@@ -15,7 +15,7 @@ export const playerRecords = {
       character: orNull(characterName),
       note: text(2000),
     },
-    { text: ['rankLabel', 'note'], sortBy: 'date' },
+    { text: ['rankLabel', 'note'], sortBy: 'date', filedUnder: 'character' },
   ),
   playerProfiles: declareRecord(
     {

@@ -17,6 +17,7 @@ export const MIGRATIONS: readonly string[] = [
      parent_id TEXT,
      second_parent_id TEXT,
      sort_key,
+     name_key TEXT,             -- a name that the record is filed under, folded
      search TEXT,               -- the record's words, folded
      fingerprint TEXT,          -- of the words that were erased
      fields TEXT                -- JSON; null once a tombstone's content is erased

@@ -26,14 +26,17 @@ export interface Clause {
   params: SqlValue[];
 }
 
+const NAME_KEY = 'name_key';
+
 /** The SQL for a field: its indexed column where it has one. */
 export function columnOf(type: RecordType, field: string): string {
-  const { parents, schema } = declarationOf(type);
+  const { parents, filedUnder, schema } = declarationOf(type);
   if (field === 'id') return 'id';
   if (!(field in schema.entries)) throw new Error(`${type} has no field ${field}`);
   if (field === 'gameId') return 'game_id';
   if (field === parents?.[0]) return 'parent_id';
   if (field === parents?.[1]) return 'second_parent_id';
+  if (field === filedUnder) return NAME_KEY;
   return `json_extract(fields, '$.${field}')`;
 }
 
@@ -42,15 +45,18 @@ export function contains(folded: string): Clause {
   return { sql: `search LIKE ? ESCAPE '\\'`, params: [`%${folded.replace(/[\\%_]/g, '\\$&')}%`] };
 }
 
+function asStored(column: string, value: Scalar): SqlValue {
+  if (typeof value === 'boolean') return +value;
+  return typeof value === 'string' && column === NAME_KEY ? fold(value) : value;
+}
+
 function equals(column: string, wanted: Scalar | Scalar[]): Clause {
   if (wanted === null) return { sql: `${column} IS NULL`, params: [] };
-  if (!Array.isArray(wanted)) {
-    return { sql: `${column} = ?`, params: [typeof wanted === 'boolean' ? +wanted : wanted] };
-  }
+  if (!Array.isArray(wanted)) return { sql: `${column} = ?`, params: [asStored(column, wanted)] };
   const among = `${column} IN (SELECT value FROM json_each(?))`;
   return {
     sql: wanted.includes(null) ? `(${among} OR ${column} IS NULL)` : among,
-    params: [JSON.stringify(wanted)],
+    params: [JSON.stringify(wanted.map((value) => asStored(column, value)))],
   };
 }
 

@@ -39,7 +39,7 @@ export interface Row {
 
 export const ROW_COLUMNS =
   'id, type, created_at, updated_at, deleted, deleted_with_parent, pending, authored, fingerprint, fields';
-const DERIVED_COLUMNS = 'game_id, parent_id, second_parent_id, sort_key, search';
+const DERIVED_COLUMNS = 'game_id, parent_id, second_parent_id, sort_key, name_key, search';
 const ROWS_PER_STATEMENT = 500;
 
 export function entryOf(row: Row): StoredEntry {
@@ -63,10 +63,11 @@ export function recordOf<T extends RecordType>(entry: Entry): Saved<T> {
   return { ...entry.fields, id, createdAt, updatedAt, deleted, deletedWithParent } as Saved<T>;
 }
 
+const folded = (value: SqlValue): SqlValue => (typeof value === 'string' ? fold(value) : value);
+
 function valuesOf(entry: StoredEntry): SqlValue[] {
-  const { parents, sortBy } = declarationOf(entry.type);
+  const { parents, sortBy, filedUnder } = declarationOf(entry.type);
   const field = (name?: string): SqlValue => (name && (entry.fields?.[name] as SqlValue)) ?? null;
-  const sortKey = field(sortBy);
   return [
     entry.id,
     entry.type,
@@ -81,7 +82,8 @@ function valuesOf(entry: StoredEntry): SqlValue[] {
     field('gameId'),
     field(parents?.[0]),
     field(parents?.[1]),
-    typeof sortKey === 'string' ? fold(sortKey) : sortKey,
+    folded(field(sortBy)),
+    folded(field(filedUnder)),
     entry.fields && (fold(wordsOf(entry.type, entry.fields).join(' ')) || null),
   ];
 }
