@@ -3,7 +3,7 @@ import { queueRow, scrubTo, writeNote } from './replays';
 
 const literal = (text) => text.replace(/[+.()[\]]/g, '\\$&');
 
-async function visit(page, area, section) {
+export async function visit(page, area, section) {
   await tab(page, area).click();
   await tab(page, section).click();
 }
