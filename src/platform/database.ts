@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { preparedQueries } from './preparedQueries';
 import { claimDatabase } from './shell';
 import type { SqlDriver } from './sqlDriver';
 
@@ -8,6 +9,6 @@ export async function openDeviceDatabase(onWaiting: () => void): Promise<SqlDriv
   const db = await openDatabaseAsync('hitstop.db');
   return {
     exec: (script) => db.execAsync(script),
-    query: (sql, params = []) => db.getAllAsync(sql, [...params]),
+    query: preparedQueries(db),
   };
 }

@@ -53,11 +53,12 @@ export class Draft<Values extends object> {
       await tx.setLocal(this.key, null);
       return save(tx, typed);
     });
+    const typedMeanwhile = this.current.typed !== typed;
     const newer = Object.entries(this.current.typed).filter(
       ([name, value]) => value !== typed[name as keyof Values],
     );
     this.set(Object.fromEntries(newer) as Partial<Values>, false);
-    this.mirror();
+    if (typedMeanwhile) this.mirror();
     return result;
   };
 

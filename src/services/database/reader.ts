@@ -1,5 +1,6 @@
 import type { RecordType, Saved } from '../../domain/records';
 import type { SqlDriver, SqlValue } from '../../platform/sqlDriver';
+import { AMONG } from './among';
 import { columnOf, sourceOf, type FieldName, type Query } from './query';
 import { entryOf, recordOf, ROW_COLUMNS, type Row, type StoredEntry } from './rows';
 
@@ -57,9 +58,7 @@ export class Reader {
   }
 
   async entriesById(ids: readonly string[]): Promise<Map<string, StoredEntry>> {
-    const found = await this.entries('id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(ids),
-    ]);
+    const found = await this.entries(`id ${AMONG}`, [JSON.stringify(ids)]);
     return new Map(found.map((entry) => [entry.id, entry]));
   }
 
