@@ -43,6 +43,11 @@ async function expectStillFree(page) {
   await says(page, 'Free plan');
 }
 
+test('a monthly price reads as one in a language with no singular', async ({ page }) => {
+  await openApp(page, '/pro', { language: 'ja' });
+  await says(page, '月額$3.99');
+});
+
 test('the paywall states the offer and its terms, and opens Terms and Privacy', async ({
   page,
 }) => {

@@ -15,13 +15,15 @@ import { useCheckout } from './useCheckout';
 function OfferTerms({ price, period, trial }: Offer): ReactElement {
   const { t } = useTranslation();
   const purchase = useCheckout('purchase');
+  // Not a plural: languages without a singular still say "a month" differently.
+  const wording = period.count === 1 ? 'price' : 'priceForSeveral';
   return (
     <>
       <Inline gap={space.gap}>
         <IconSquare name="diamond-outline" tone="orange" size={56} />
         <Column grow gap={2}>
           <Text variant="title">
-            {t(`pro.price.${period.unit}`, { price, count: period.count })}
+            {t(`pro.${wording}.${period.unit}`, { price, count: period.count })}
           </Text>
           {trial && (
             <Text variant="label" tone="good">
