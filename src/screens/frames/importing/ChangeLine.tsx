@@ -7,8 +7,11 @@ import { Column, Inline } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { differences } from '../../../domain/frames/mergeTable';
 import { newSafety } from '../../../domain/frames/patchEffects';
+import { useFontScale } from '../../../platform/textSize';
 import type { PatchChange } from '../../../services/frames/patchDay';
 import { space } from '../../../styles/theme';
+
+const NAME_WIDTH = 64;
 
 /** One changed move: each cell before and after, and whether it crossed the safe limit. */
 export function ChangeLine({
@@ -20,6 +23,7 @@ export function ChangeLine({
 }): ReactElement {
   const { t } = useTranslation();
   const safety = newSafety(change, safeLimit);
+  const minWidth = NAME_WIDTH * useFontScale();
   const blank = t('patchDay.blank');
   return (
     <Column gap={space.xs} style={styles.row}>
@@ -32,7 +36,7 @@ export function ChangeLine({
       </Inline>
       {differences(change).map(({ column, from, to }) => (
         <Inline key={column} style={styles.difference}>
-          <Text variant="small" tone="muted" style={styles.column}>
+          <Text variant="small" tone="muted" style={[styles.column, { minWidth }]}>
             {t(`frames.columns.${column}`)}
           </Text>
           {column === 'notes' || column === 'myNotes' ? (
