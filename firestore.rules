@@ -47,14 +47,14 @@ service cloud.firestore {
             && record.syncedAt == request.time;
         }
 
+        // Besides `at`, the head takes times for known collections alone, so no other is written.
         function movesHead() {
           let head = getAfter(/databases/$(database)/documents/users/$(uid)/sync/head).data;
-          return head.at == request.time && head[collection] == request.time;
+          return collection != 'at' && head.at == request.time && head[collection] == request.time;
         }
 
         allow read: if collection in collections() && isOwner();
-        allow create, update: if collection in collections()
-          && isProOwner()
+        allow create, update: if isProOwner()
           && hasSoundEnvelope(request.resource.data)
           && (resource == null || request.resource.data.updatedAt > resource.data.updatedAt)
           && movesHead();
