@@ -91,12 +91,13 @@ it('does not get erased words back by downloading them again', async () => {
   expect(await a.lostWords()).toEqual([]);
 });
 
-it('spares what was written since when a deletion arrives more than 30 days late', async () => {
+it('spares unseen words when a deletion arrives more than 30 days late', async () => {
   const { a, b, game, gameId, tech } = await twoDevices();
   const notebook = await a.add('notebooks', { gameId, title: 'Lab' });
   await a.add('notebookPages', { notebookId: notebook.id, body: 'Deleted' });
   await syncInTurn(a, b);
   await b.edit('techs', tech, { name: 'Unseen' });
+  await b.add('techs', { gameId, name: 'Early' });
   await a.remove('techs', tech);
   await a.remove('games', game);
   await b.add('techs', { gameId, name: 'Late' });
@@ -111,7 +112,7 @@ it('spares what was written since when a deletion arrives more than 30 days late
     ['Late'],
     ['Late page'],
   ]);
-  expect(await b.lostWords()).toEqual(['Unseen']);
+  expect((await b.lostWords()).sort()).toEqual(['Early', 'Late', 'Late page', 'Unseen']);
   expect(await b.contents()).toEqual(await a.contents());
   expect(JSON.stringify(await a.contents())).not.toMatch(/Tekken|Electric|Lab|"Deleted/);
 });

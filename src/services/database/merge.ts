@@ -3,7 +3,7 @@ import { keepLostTexts, losesText } from './lostTexts';
 import type { Reader } from './reader';
 import type { Entry, OnProgress, StoredEntry } from './rows';
 import { settle } from './settle';
-import { markUnsettled, type Unsettled } from './settle/unsettled';
+import { isUnsettled, markUnsettled, type Unsettled } from './settle/unsettled';
 import type { Transaction } from './transaction';
 
 export { readEntry } from './readEntry';
@@ -91,7 +91,7 @@ function isErasedUnseen(pair: Pair): boolean {
   return hasUnseenWords(theirs, ours);
 }
 
-/** Merges one page from the cloud. Call `settle` once the whole download is in. */
+/** Merges one page from the cloud. Call `finishMerge` once the whole download is in. */
 export function mergeDownload(tx: Transaction, entries: readonly Entry[]): Promise<void> {
   return inPairs(tx, entries, async (pairs) => {
     await keepLostTexts(
@@ -100,6 +100,23 @@ export function mergeDownload(tx: Transaction, entries: readonly Entry[]): Promi
     );
     await takeWinners(tx, 'cloud', pairs);
   });
+}
+
+/**
+ * Settles a whole merge. Words not yet uploaded are kept if that deletes them with a parent, since
+ * whoever deleted it never saw them, and it may be erased at any moment.
+ */
+export async function finishMerge(tx: Transaction): Promise<void> {
+  if (!(await isUnsettled(tx))) return;
+  const [unsent] = await tx.sql<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids FROM records INDEXED BY records_pending
+     WHERE pending = 1 AND authored AND NOT deleted AND search IS NOT NULL`,
+  );
+  await settle(tx);
+  const swept = await tx.entries('id IN (SELECT value FROM json_each(?)) AND deleted_with_parent', [
+    unsent?.ids ?? '[]',
+  ]);
+  await keepLostTexts(tx, swept);
 }
 
 /** What `mergeBackup` would do. It writes nothing. */
@@ -137,5 +154,5 @@ export async function mergeBackup(
   };
   const step = (pairs: Pair[]): Promise<void> => takeWinners(tx, 'backup', pairs.map(broughtBack));
   await inPairs(tx, entries, step, onProgress);
-  await settle(tx);
+  await finishMerge(tx);
 }

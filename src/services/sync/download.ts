@@ -1,7 +1,6 @@
 import { RECORD_TYPES, type RecordType } from '../../domain/records';
-import { mergeDownload, readEntry } from '../database/merge';
+import { finishMerge, mergeDownload, readEntry } from '../database/merge';
 import type { Entry } from '../database/rows';
-import { settle } from '../database/settle';
 import type { Transaction } from '../database/transaction';
 import { mergeInto } from './owner';
 import type { CloudDocument, Head, ServerTime } from './remote';
@@ -79,7 +78,7 @@ export function downloader(run: SyncRun): CatchUp {
     for (const type of changed) await downloadCollection(type, head[type]);
     if (changed.length > 0) return catchUp();
 
-    await save(run, settle);
+    await save(run, finishMerge);
     level = head;
     return head.batches;
   };
