@@ -1,7 +1,7 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/context/ThemeProvider';
 import { useStartup } from './src/context/useStartup';
@@ -12,6 +12,7 @@ import { CenteredPage } from './src/screens/shell/CenteredPage';
 import { FailureScreen } from './src/screens/shell/FailureScreen';
 import { Toasts } from './src/screens/shell/Toasts';
 import type { AppServices } from './src/services/appServices';
+import { i18n } from './src/services/language';
 
 void preventAutoHideAsync();
 
@@ -57,11 +58,13 @@ function Startup({ services, children }: Props): ReactElement | null {
 
 export function App(props: Props): ReactElement {
   return (
-    <SafeAreaProvider>
-      <ThemeProvider>
-        <Startup {...props} />
-        <Toasts />
-      </ThemeProvider>
-    </SafeAreaProvider>
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <Startup {...props} />
+          <Toasts />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </I18nextProvider>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { Path } from '../platform/vector';
 import { useTheme } from '../styles/useTheme';
 
 export interface Spot {

@@ -33,7 +33,8 @@ async function prepareText(): Promise<void> {
 export function useStartup(services: AppServices): Startup {
   const [startup, setStartup] = useState<Startup>({ phase: 'opening' });
   useEffect(() => {
-    const text = prepareText();
+    // A tick later, so that SQLite's own thread is already starting while this one is busy.
+    const text = new Promise((next) => setTimeout(next)).then(prepareText);
     const show = (next: Startup): void =>
       void text.then(
         () => setStartup(next),

@@ -4,6 +4,7 @@ import { useAfterLaunch } from '../context/useAfterLaunch';
 import { useStore } from '../context/workspace';
 import { AccountHost } from '../screens/account/AccountHost';
 import { DesktopHost } from '../screens/desktop/DesktopHost';
+import { loadAfterHome } from '../screens/later';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ProHost } from '../screens/pro/ProHost';
 import { PlayerHost } from '../screens/study/PlayerHost';
@@ -15,9 +16,7 @@ export function Shell(): ReactElement {
   const onboarded = usePreferences((preferences) => preferences.onboarded);
   const readingLegal = useLegalVisit();
   const store = useStore();
-  useAfterLaunch(async () =>
-    store.write((await import('../services/recentlyDeleted')).eraseExpired),
-  );
+  useAfterLaunch(async () => store.write((await loadAfterHome()).eraseExpired));
   return (
     <AccountHost>
       <ProHost>

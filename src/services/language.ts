@@ -5,7 +5,9 @@ import { LANGUAGE_CODES, type Language } from '../config/languages';
 import { loadStrings } from '../locales';
 import '../platform/pluralRules';
 
-void i18next.use(initReactI18next).init({
+export const i18n = i18next.use(initReactI18next);
+
+void i18n.init({
   resources: {},
   fallbackLng: false,
   // React already treats every value as text.
@@ -26,6 +28,6 @@ let latest: Language | undefined;
 /** Loads a language and switches to it. Null follows the device. */
 export async function speak(choice: Language | null): Promise<void> {
   const language = (latest = choice ?? deviceLanguage());
-  i18next.addResourceBundle(language, 'translation', await loadStrings(language));
-  if (language === latest) await i18next.changeLanguage(language);
+  i18n.addResourceBundle(language, 'translation', await loadStrings(language));
+  if (language === latest) await i18n.changeLanguage(language);
 }

@@ -72,8 +72,8 @@ test('a game is restored from Recently deleted, erased, then brought back by a b
 });
 
 test('the crash screen still exports a backup', async ({ page }) => {
+  await page.route('**/afterHome-*.js', (route) => route.abort());
   await openWithGame(page);
-  await page.route('**/_expo/static/js/**', (route) => route.abort());
   await page.getByRole('tab', { name: 'Notes' }).click();
   await expect(shown(page, 'Something went wrong')).toBeVisible();
   expect(await download(page, 'Export backup')).toContain('Tekken 8');

@@ -1,17 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { lazyPart } from '../../components/lazyPart';
 import { useAccount } from '../../context/account';
 import { followServerClock } from '../../context/session';
 import { stopSync, useSyncQuery } from '../../context/sync';
 import { showToast } from '../../context/toasts';
 import { useStore } from '../../context/workspace';
 import { watchPresence } from '../../platform/presence';
+import { later } from '../later';
 
-const OtherAccountSheet = lazyPart(
-  async () => (await import('./OtherAccountSheet')).OtherAccountSheet,
-);
+const OtherAccountSheet = later('OtherAccountSheet');
 
 /** Keeps sync running for whoever is signed in, whichever screen is open. */
 export function AccountHost({ children }: { children: ReactNode }): ReactElement {

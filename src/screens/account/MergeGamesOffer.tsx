@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
-import { lazyPart } from '../../components/lazyPart';
 import { useGames } from '../../context/games';
 import { repeatedGames } from '../../domain/sameGames';
+import { later } from '../later';
 
-const MergeGamesSheet = lazyPart(async () => (await import('./MergeGamesSheet')).MergeGamesSheet);
+const MergeGamesSheet = later('MergeGamesSheet');
 
 /** Offers to join games that have the same name, as when two devices each added it. */
 export function MergeGamesOffer(): ReactElement | null {

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChipChoice, type Option } from '../../components/Chip';
-import { lazyPart } from '../../components/lazyPart';
 import { Page } from '../../components/Page';
 import { Sheet } from '../../components/Sheet';
 import { TwoColumns } from '../../components/TwoColumns';
@@ -12,6 +11,7 @@ import type { Game } from '../../services/games';
 import type { Profile } from '../../services/players';
 import { useIsWide } from '../../styles/useTheme';
 import { FocusCard } from '../focus/FocusCard';
+import { StarredPunishes } from '../moves/StarredPunishes';
 import { go } from '../navigate';
 import { Scoreboard, type Fighter } from '../players/Scoreboard';
 import { SetSheet } from '../players/SetSheet';
@@ -19,8 +19,6 @@ import { useMains } from '../players/usePlayers';
 import { Screen } from '../shared/Screen';
 import { Habits, MatchupNotes, ReplayLessons } from './BriefNotes';
 import { MatchupQuiz } from './MatchupQuiz';
-
-const StarredPunishes = lazyPart(async () => (await import('../moves')).StarredPunishes);
 
 type Side = 'mine' | 'theirs';
 

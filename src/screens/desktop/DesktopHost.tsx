@@ -1,17 +1,17 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { lazyPart } from '../../components/lazyPart';
 import { showShortcuts, useDesktop } from '../../context/desktop';
 import { showToast } from '../../context/toasts';
 import { useAfterLaunch } from '../../context/useAfterLaunch';
 import { useServices } from '../../context/workspace';
 import { useShortcuts } from '../../platform/useShortcuts';
 import { reloadIntoNewVersion, settleOnDevice } from '../../platform/webApp';
+import { later } from '../later';
 import { go } from '../navigate';
 import { DropTarget } from './DropTarget';
 import { GO_KEYS } from './shortcuts';
 
-const ShortcutsSheet = lazyPart(async () => (await import('../settings')).ShortcutsSheet);
+const ShortcutsSheet = later('ShortcutsSheet');
 
 function offerNewVersion(): void {
   useDesktop.setState({ newVersion: true });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { TrendLine } from '../../components/TrendLine';
+import { Circle, Svg } from '../../platform/vector';
 import { useTheme } from '../../styles/useTheme';
 
 const HEIGHT = 60;

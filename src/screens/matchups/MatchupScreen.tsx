@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
-import { lazyPart } from '../../components/lazyPart';
 import type { Action } from '../../components/MenuSheet';
 import { Tabs } from '../../components/Tabs';
 import { useWrite } from '../../context/actions';
@@ -13,6 +12,8 @@ import { useStore } from '../../context/workspace';
 import type { Character } from '../../services/characters';
 import type { Game } from '../../services/games';
 import { matchupAsMarkdown } from '../../services/matchupExport';
+import { FrameQuizButton } from '../moves/FrameQuizButton';
+import { StarredPunishes } from '../moves/StarredPunishes';
 import { exportMarkdown } from '../shared/exportMarkdown';
 import { Screen } from '../shared/Screen';
 import { useEditing } from '../shared/useEditing';
@@ -23,9 +24,6 @@ import { NoteCard } from './NoteCard';
 import { NoteFilterChips } from './NoteFilterChips';
 import { RenameCharacterSheet } from './RenameCharacterSheet';
 import { useMatchupNotes } from './useMatchupNotes';
-
-const StarredPunishes = lazyPart(async () => (await import('../moves')).StarredPunishes);
-const FrameQuizButton = lazyPart(async () => (await import('../moves')).FrameQuizButton);
 
 const PARTS = ['notes', 'punishes'] as const;
 

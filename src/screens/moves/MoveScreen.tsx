@@ -2,21 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Inline } from '../../components/Layout';
-import { lazyPart } from '../../components/lazyPart';
 import { Page } from '../../components/Page';
 import { useGames } from '../../context/games';
 import { useRecord } from '../../context/live';
 import type { Move } from '../../domain/frames/move';
 import { space } from '../../styles/theme';
 import { useIsWide } from '../../styles/useTheme';
+import { MoveSheet } from '../frames/MoveSheet';
 import { go, goBack, useParams } from '../navigate';
 import { Screen } from '../shared/Screen';
 import { WithRecord } from '../shared/WithRecord';
 import { MoveCard } from './MoveCard';
 import { MoveNotes } from './MoveNotes';
 import { Punishes } from './Punishes';
-
-const MoveSheet = lazyPart(async () => (await import('../frames')).MoveSheet);
 
 export function MoveScreen(): ReactElement {
   return (

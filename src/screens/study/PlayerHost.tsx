@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { lazyPart } from '../../components/lazyPart';
 import { usePlayer } from '../../context/player';
+import { later } from '../later';
 
-const Player = lazyPart(async () => (await import('.')).Player);
+const Player = later('Player');
 
 /** Sits above the navigator, so that the video outlives every screen. */
 export function PlayerHost(): ReactElement | null {

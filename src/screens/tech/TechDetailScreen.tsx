@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Inline } from '../../components/Layout';
-import { lazyPart } from '../../components/lazyPart';
 import { Page } from '../../components/Page';
 import { useDelete } from '../../context/actions';
 import { useMainCharacter } from '../../context/games';
@@ -16,10 +15,9 @@ import { LiveText } from '../shared/LiveText';
 import { OriginLink } from '../shared/OriginLink';
 import { Screen } from '../shared/Screen';
 import { useAddToFocus } from '../shared/useAddToFocus';
+import { DrillSheet } from '../training/drills/DrillSheet';
 import { Notation } from './Notation';
 import { TechSheet } from './TechSheet';
-
-const DrillSheet = lazyPart(async () => (await import('../training')).DrillSheet);
 
 export function TechDetailScreen({ game, tech }: { game: Game; tech: Tech }): ReactElement {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { eraseLostTextsBefore } from '../database/lostTexts';
 import type { Store } from '../database/store';
 import type { Transaction } from '../database/transaction';
 import type { MediaStore } from '../mediaStore';
+import { ReplayFiles } from '../replayFiles';
 import { changeSyncState, NEVER_SYNCED } from './state';
 
 /** Leaves no tombstones, so no cloud copy is touched. */
@@ -21,7 +22,6 @@ async function eraseLocalValues(tx: Transaction): Promise<void> {
 
 /** Removes every record, kept video, draft and cursor. */
 export async function eraseDevice(store: Store, media?: MediaStore): Promise<void> {
-  const { ReplayFiles } = await import('../replayFiles');
   await store.write(eraseRecords);
   // The local values say where the videos are, so they go last.
   await new ReplayFiles(store, media).sweep().finally(() => store.write(eraseLocalValues));

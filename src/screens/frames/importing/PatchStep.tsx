@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { CardList } from '../../../components/CardList';
 import { Column, Inline } from '../../../components/Layout';
-import { lazyPart } from '../../../components/lazyPart';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
@@ -11,11 +10,10 @@ import { useFormat } from '../../../context/useFormat';
 import type { HarmedPunish, Patch } from '../../../services/frames/patchDay';
 import type { Game } from '../../../services/games';
 import { FoldedRows } from '../../moves/FoldedRows';
+import { MentionRows } from '../../moves/MentionRows';
 import { ChangeLine } from './ChangeLine';
 import { StepBar } from './StepBar';
 import type { Importer } from './useImport';
-
-const MentionRows = lazyPart(async () => (await import('../../moves')).MentionRows);
 
 function Totals({ patch }: { patch: Patch }): ReactElement {
   const { t } = useTranslation();

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { lazyPart } from '../../../components/lazyPart';
 import { tagLabel } from '../../../domain/quickTags';
 import { asNameAndDescription } from '../../../domain/replays/noteText';
 import type { ReplayNote } from '../../../services/replays';
 import type { Replay } from '../../../services/studyQueue';
-
-const MatchupNoteSheet = lazyPart(async () => (await import('../../matchups')).MatchupNoteSheet);
-const TechSheet = lazyPart(async () => (await import('../../tech')).TechSheet);
-const DrillSheet = lazyPart(async () => (await import('../../training')).DrillSheet);
-const CardSheet = lazyPart(async () => (await import('../../training')).CardSheet);
-const FocusSheet = lazyPart(async () => (await import('../../focus')).FocusSheet);
+import { FocusSheet } from '../../focus/FocusSheet';
+import { MatchupNoteSheet } from '../../matchups/MatchupNoteSheet';
+import { TechSheet } from '../../tech/TechSheet';
+import { DrillSheet } from '../../training/drills/DrillSheet';
+import { CardSheet } from '../../training/quizzes/CardSheet';
 
 /** Another record, to be made from a note. */
 export interface Offshoot {

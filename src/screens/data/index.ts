@@ -1,2 +1,0 @@
-export { DeletedScreen } from './DeletedScreen';
-export { ExportBackupButton } from './ExportBackupButton';

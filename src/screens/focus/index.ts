@@ -1,2 +1,0 @@
-export { FocusScreen } from './FocusScreen';
-export { FocusSheet } from './FocusSheet';

@@ -1,3 +1,0 @@
-export { FramesScreen } from './FramesScreen';
-export { FrameImportScreen } from './FrameImportScreen';
-export { MoveSheet } from './MoveSheet';

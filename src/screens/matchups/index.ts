@@ -1,2 +1,0 @@
-export { MatchupsScreen } from './MatchupsScreen';
-export { MatchupNoteSheet } from './MatchupNoteSheet';

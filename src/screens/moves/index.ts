@@ -1,4 +1,0 @@
-export { FrameQuizButton } from './FrameQuizButton';
-export { MentionRows } from './MentionRows';
-export { MoveScreen } from './MoveScreen';
-export { StarredPunishes } from './StarredPunishes';

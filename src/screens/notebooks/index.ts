@@ -1,1 +1,0 @@
-export { NotebooksScreen } from './NotebooksScreen';

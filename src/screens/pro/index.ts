@@ -1,3 +1,0 @@
-export { PaywallScreen } from './PaywallScreen';
-export { TermsScreen } from './TermsScreen';
-export { PrivacyScreen } from './PrivacyScreen';

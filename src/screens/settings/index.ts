@@ -1,3 +1,0 @@
-export { ShortcutsSheet } from '../desktop/ShortcutsSheet';
-export { GamesScreen } from '../games/GamesScreen';
-export { SettingsScreen } from './SettingsScreen';

@@ -1,2 +1,0 @@
-export { TechScreen } from './TechScreen';
-export { TechSheet } from './TechSheet';
