@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { RECORD_TYPES, type AnyFields, type RecordType } from '../domain/records';
+import { AMONG } from './database/among';
 import { around } from './database/cascade';
 import { fingerprintOf } from './database/fingerprint';
 import { eraseLostTextsBefore, LOST_TEXTS } from './database/lostTexts';
@@ -27,7 +28,6 @@ const TOMBSTONES = `type IN (${RECORD_TYPES.map((type) => `'${type}'`).join()})
   AND deleted = 1 AND fields IS NOT NULL`;
 /** A tombstone with `sameAs` only points a merged namesake at its twin, and stays for good. */
 const RESTORABLE = `${TOMBSTONES} AND NOT deleted_with_parent AND fields ->> 'sameAs' IS NULL`;
-const AMONG = 'IN (SELECT value FROM json_each(?))';
 
 /** Newest first. What went with a parent is not listed: it comes back with it. */
 export async function listDeletions(db: Reader, limit = -1): Promise<Deletion[]> {

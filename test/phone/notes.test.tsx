@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { sqliteDriver } from '../support/database';
 import { launch, launchWithGame, open, tap, type } from '../support/phone';
 
+jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
 const bodies = async (store) => (await store.list('notebookPages')).map(({ body }) => body);
 
 async function startNotebook() {

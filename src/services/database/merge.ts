@@ -1,3 +1,4 @@
+import { AMONG } from './among';
 import { hasUnseenWords } from './fingerprint';
 import { keepLostTexts, losesText } from './lostTexts';
 import type { Reader } from './reader';
@@ -113,9 +114,7 @@ export async function finishMerge(tx: Transaction): Promise<void> {
      WHERE pending = 1 AND authored AND NOT deleted AND search IS NOT NULL`,
   );
   await settle(tx);
-  const swept = await tx.entries('id IN (SELECT value FROM json_each(?)) AND deleted_with_parent', [
-    unsent?.ids ?? '[]',
-  ]);
+  const swept = await tx.entries(`id ${AMONG} AND deleted_with_parent`, [unsent?.ids ?? '[]']);
   await keepLostTexts(tx, swept);
 }
 

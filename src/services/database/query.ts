@@ -1,6 +1,7 @@
 import { declarationOf, type Fields, type RecordType } from '../../domain/records';
 import { fold } from '../../domain/text';
 import type { SqlValue } from '../../platform/sqlDriver';
+import { AMONG } from './among';
 
 type Scalar = string | number | boolean | null;
 type Columns<T extends RecordType> = Fields<T> & { id: string };
@@ -53,7 +54,7 @@ function asStored(column: string, value: Scalar): SqlValue {
 function equals(column: string, wanted: Scalar | Scalar[]): Clause {
   if (wanted === null) return { sql: `${column} IS NULL`, params: [] };
   if (!Array.isArray(wanted)) return { sql: `${column} = ?`, params: [asStored(column, wanted)] };
-  const among = `${column} IN (SELECT value FROM json_each(?))`;
+  const among = `${column} ${AMONG}`;
   return {
     sql: wanted.includes(null) ? `(${among} OR ${column} IS NULL)` : among,
     params: [JSON.stringify(wanted.map((value) => asStored(column, value)))],

@@ -9,6 +9,7 @@ import {
 import { validate } from '../../domain/records/validate';
 import { Refusal } from '../../domain/refusal';
 import type { SqlDriver } from '../../platform/sqlDriver';
+import { AMONG } from './among';
 import { cascade } from './cascade';
 import { sourceOf, type Query } from './query';
 import { Reader } from './reader';
@@ -188,7 +189,7 @@ export class Transaction extends Reader {
     await this.sql(
       `UPDATE records
        SET deleted = ?, deleted_with_parent = 0, updated_at = max(?, updated_at + 1), pending = 1
-       WHERE id IN (SELECT value FROM json_each(?))
+       WHERE id ${AMONG}
          AND +type = ? AND deleted != ? AND fields IS NOT NULL`,
       [deleted, this.stamps.now(), JSON.stringify(ids), type, deleted],
     );
