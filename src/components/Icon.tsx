@@ -2,7 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../styles/theme';
-import { useIsCrowded, useTheme } from '../styles/useTheme';
+import { useTheme } from '../styles/useTheme';
+import { useIsCrowded } from './textRoom';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { size, space } from '../styles/theme';
-import { useIsWide } from '../styles/useTheme';
+import { space } from '../styles/theme';
+import { useReadableWidth } from '../styles/useTheme';
 
 /** The height of whatever floats over the foot of a screen, such as the mini player. */
 export const FloatingHeight = createContext(0);
@@ -9,11 +9,11 @@ export const FloatingHeight = createContext(0);
 /** What every scrolling body shares: margins, a readable width, and room for what floats above. */
 export function usePageScroll(fullWidth = false): ScrollViewProps {
   const paddingBottom = useContext(FloatingHeight) + space.lg;
-  const narrowed = useIsWide() && !fullWidth;
+  const readable = useReadableWidth();
   return {
     keyboardShouldPersistTaps: 'handled',
     automaticallyAdjustKeyboardInsets: true,
-    contentContainerStyle: [styles.content, narrowed && styles.column, { paddingBottom }],
+    contentContainerStyle: [styles.content, !fullWidth && readable, { paddingBottom }],
   };
 }
 
@@ -36,6 +36,5 @@ export function Page({ fullWidth, ...rest }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { padding: space.md, width: '100%' },
-  column: { maxWidth: size.column },
   spaced: { gap: space.gap },
 });

@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useFontScale } from '../platform/textSize';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { darkTheme, lightTheme, size, type Theme } from './theme';
 
 export const ThemeContext = createContext(lightTheme);
@@ -20,15 +19,6 @@ export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   };
 }
 
-/** The width that a window would have, to hold as many words at the usual text size. */
-export const useTextWidth = (): number => useWindowDimensions().width / useFontScale();
-
-/** Whether words have as little room as on the smallest phones. */
-export const useIsNarrow = (): boolean => useTextWidth() < 375;
-
-/** Whether text is so large for the window that things side by side must give way. */
-export const useIsCrowded = (): boolean => useTextWidth() < 280;
-
 /** Whether the window is a phone on its side. */
 export function useIsSideways(): boolean {
   const { width, height } = useWindowDimensions();
@@ -37,3 +27,6 @@ export function useIsSideways(): boolean {
 
 /** Whether the window has room for the sidebar and two panes. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= size.wide;
+
+/** Keeps a page to one readable column on a wide screen. Elsewhere it fills the window. */
+export const useReadableWidth = (): ViewStyle | false => useIsWide() && { maxWidth: size.column };

@@ -9,8 +9,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { FORMATS } from '../../domain/markdown/formats';
 import { PAGE_LIMIT } from '../../domain/records/notes';
-import { radius, size, space } from '../../styles/theme';
-import { makeStyles } from '../../styles/useTheme';
+import { radius, space } from '../../styles/theme';
+import { makeStyles, useReadableWidth } from '../../styles/useTheme';
 import { useTextEdits } from '../shared/useTextEdits';
 import { PageNotices } from './PageNotices';
 import type { PageText } from './usePageText';
@@ -29,6 +29,7 @@ export function PageEditor({ page }: { page: PageText }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const marginBottom = useContext(FloatingHeight);
+  const readable = useReadableWidth();
   const input = useRef<TextInput>(null);
   const { apply, inputProps } = useTextEdits(page.text, page.change, { startAtEnd: true });
   const stuck = page.tooLong || !!page.failure;
@@ -36,7 +37,7 @@ export function PageEditor({ page }: { page: PageText }): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.room}>
-      <Column grow gap={space.sm} style={[styles.desk, { marginBottom }]}>
+      <Column grow gap={space.sm} style={[styles.desk, readable, { marginBottom }]}>
         <PageNotices page={page} />
         <View style={styles.paper}>
           <Inline gap={0} style={styles.tools}>
@@ -82,7 +83,7 @@ export function PageEditor({ page }: { page: PageText }): ReactElement {
 
 const useStyles = makeStyles((theme) => ({
   room: { flex: 1 },
-  desk: { maxWidth: size.column, padding: space.md, paddingBottom: space.sm },
+  desk: { padding: space.md, paddingBottom: space.sm },
   paper: { flex: 1, borderRadius: radius.md, backgroundColor: theme.card, boxShadow: theme.shadow },
   tools: { paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: theme.line },
   tool: { alignItems: 'center', borderRadius: radius.sm },

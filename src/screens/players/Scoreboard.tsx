@@ -5,12 +5,12 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Inline } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsCrowded, useIsNarrow } from '../../components/textRoom';
 import { Touchable } from '../../components/Touchable';
 import { useList, useLive } from '../../context/live';
 import { useFormat } from '../../context/useFormat';
 import { withRecords, type Profile } from '../../services/players';
 import { radius, space } from '../../styles/theme';
-import { useIsCrowded, useIsNarrow } from '../../styles/useTheme';
 import { SetBadge } from './SetBadge';
 
 export interface Fighter {

@@ -10,8 +10,8 @@ import { SearchField } from '../../components/SearchField';
 import { QUERY_LIMIT } from '../../domain/search/query';
 import { useShortcuts } from '../../platform/useShortcuts';
 import type { Search } from '../../services/search/searchEverything';
-import { size, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useTheme';
+import { space } from '../../styles/theme';
+import { useIsWide, useReadableWidth } from '../../styles/useTheme';
 import { useParams } from '../navigate';
 import type { Routes } from '../routes';
 import { openRecord } from '../shared/openRecord';
@@ -30,6 +30,7 @@ export function SearchScreen(): ReactElement {
   const [extent, setExtent] = useState<Pick<Search, 'only' | 'limit'>>(EVERY_GROUP);
   const tooLong = text.length > QUERY_LIMIT;
   const results = useSearch({ ...extent, query: tooLong ? '' : text.trim() });
+  const readable = useReadableWidth();
   const field = useRef<TextInput>(null);
   useShortcuts({ '$mod+k': () => field.current?.focus() }, useIsFocused());
 
@@ -48,7 +49,7 @@ export function SearchScreen(): ReactElement {
   };
   return (
     <Screen title={t('sections.Search')}>
-      <Column style={styles.top}>
+      <Column style={[styles.top, readable]}>
         <SearchField
           ref={field}
           autoFocus
@@ -93,5 +94,5 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { maxWidth: size.column, padding: space.md, paddingBottom: space.xs },
+  top: { padding: space.md, paddingBottom: space.xs },
 });

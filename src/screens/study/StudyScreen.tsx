@@ -8,7 +8,7 @@ import { showError } from '../../context/toasts';
 import { usePaged } from '../../context/usePaged';
 import { listQueue, type QueueFilter, type Replay } from '../../services/studyQueue';
 import { size, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useTheme';
+import { useIsWide, useReadableWidth } from '../../styles/useTheme';
 import { Screen } from '../shared/Screen';
 import { useEditing } from '../shared/useEditing';
 import { WithGame } from '../shared/WithGame';
@@ -22,6 +22,7 @@ import { useReplayFiles } from './useVideoFiles';
 function StudyQueue({ gameId }: { gameId: string }): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const readable = useReadableWidth();
   const files = useReplayFiles();
   const [filter, setFilter] = useState<QueueFilter>({});
   const [menuFor, setMenuFor] = useState<Replay | null>(null);
@@ -41,7 +42,7 @@ function StudyQueue({ gameId }: { gameId: string }): ReactElement {
       <View style={styles.panes}>
         <CardList
           items={items}
-          style={styles.list}
+          style={[styles.list, readable]}
           onEndReached={more}
           header={
             <>
@@ -84,6 +85,6 @@ export function StudyScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { flex: 1, maxWidth: size.column },
+  list: { flex: 1 },
   side: { width: size.listPane, maxWidth: '42%', padding: space.md, paddingLeft: space.sm },
 });

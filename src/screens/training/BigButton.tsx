@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text, type TextVariant } from '../../components/Text';
+import { useIsCrowded } from '../../components/textRoom';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { radius, space, type Tone } from '../../styles/theme';
-import { useIsCrowded, useTheme } from '../../styles/useTheme';
+import { useTheme } from '../../styles/useTheme';
 
 interface Props extends TouchableProps {
   label?: string;

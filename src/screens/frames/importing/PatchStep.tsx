@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { CardList } from '../../../components/CardList';
 import { Column, Inline } from '../../../components/Layout';
@@ -25,9 +26,9 @@ function Totals({ patch }: { patch: Patch }): ReactElement {
   ] as const;
   return (
     <Card>
-      <Inline>
+      <Inline wrap>
         {totals.map(([name, total, tone]) => (
-          <Column key={name} grow gap={0}>
+          <Column key={name} gap={0} style={styles.total}>
             <Text variant="display" tone={tone} centered>
               {number(total)}
             </Text>
@@ -85,6 +86,8 @@ function Punishes({
     </>
   );
 }
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 } });
 
 interface Props {
   game: Game;

@@ -4,8 +4,8 @@ import { Button, type ButtonProps } from '../../../components/Button';
 import { Inline } from '../../../components/Layout';
 import { FloatingHeight } from '../../../components/Page';
 import { Text } from '../../../components/Text';
-import { size, space } from '../../../styles/theme';
-import { makeStyles } from '../../../styles/useTheme';
+import { space } from '../../../styles/theme';
+import { makeStyles, useReadableWidth } from '../../../styles/useTheme';
 import { ImportProgress } from './ImportProgress';
 
 interface Props {
@@ -19,8 +19,9 @@ interface Props {
 /** A step's two ways on, kept in view under its long list. */
 export function StepBar({ back, next, obstacle, busy }: Props): ReactElement {
   const styles = useStyles();
+  const readable = useReadableWidth();
   return (
-    <View style={[styles.bar, { marginBottom: useContext(FloatingHeight) }]}>
+    <View style={[styles.bar, readable, { marginBottom: useContext(FloatingHeight) }]}>
       {!!obstacle && (
         <Text role="alert" variant="small" tone="bad">
           {obstacle}
@@ -41,7 +42,6 @@ export function StepBar({ back, next, obstacle, busy }: Props): ReactElement {
 const useStyles = makeStyles((theme) => ({
   bar: {
     gap: space.sm,
-    maxWidth: size.column,
     paddingHorizontal: space.md,
     paddingVertical: space.gap,
     borderTopWidth: 1,

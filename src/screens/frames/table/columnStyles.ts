@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { useTextWidth } from '../../../components/textRoom';
 import { space } from '../../../styles/theme';
-import { useTextWidth } from '../../../styles/useTheme';
 
 /** `stacked` gives the input a line of its own; `roomy` adds the hit level and damage. */
 export type TableLayout = 'stacked' | 'usual' | 'roomy';

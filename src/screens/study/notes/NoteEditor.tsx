@@ -72,7 +72,7 @@ export function NoteEditor({ replay, start, quickTags, keys, onClose }: Props): 
           // The draft takes the stamp along, so that unsaved words keep their second.
           onChange={(typed) => form.set({ body: typed, timeSec })}
         />
-        <Inline style={styles.line}>
+        <Inline wrap style={styles.line}>
           <TextField
             mono
             selectTextOnFocus

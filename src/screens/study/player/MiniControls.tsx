@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Inline } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/textRoom';
 import { Touchable } from '../../../components/Touchable';
 import { usePlayer } from '../../../context/player';
 import { closePlayer } from '../../../context/playerActions';
 import { formatTimecode } from '../../../domain/timecode';
 import type { Replay } from '../../../services/studyQueue';
 import { BAR_TEXT_SCALE, radius, size, space } from '../../../styles/theme';
-import { useIsNarrow } from '../../../styles/useTheme';
 import { go } from '../../navigate';
 import { PlayButton } from './PlayButton';
 

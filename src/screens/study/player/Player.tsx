@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lazyPart } from '../../../components/lazyPart';
 import { useAimedTap } from '../../../components/useAimedTap';
@@ -11,7 +11,7 @@ import { closePlayer, togglePlay } from '../../../context/playerActions';
 import { linkOf } from '../../../domain/replays/videoLink';
 import { EMBED_MIN_SIZE } from '../../../domain/replays/youTubeEmbed';
 import { radius, space } from '../../../styles/theme';
-import { makeStyles } from '../../../styles/useTheme';
+import { makeStyles, useIsSideways } from '../../../styles/useTheme';
 import { NotesPanel } from '../notes/NotesPanel';
 import { MiniControls } from './MiniControls';
 import { Picture } from './Picture';
@@ -27,7 +27,7 @@ export function Player({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const low = useIsSideways();
   const replay = useRecord('replays', session.replayId);
   const stage = usePlayer((player) => player.stage);
   const failed = usePlayer((player) => !!player.failure);
@@ -58,7 +58,6 @@ export function Player({ session }: { session: Session }): ReactElement | null {
     paddingRight: insets.right + margin,
     paddingBottom: tabBarHeight + below,
   };
-  const low = height < 500 && width > 560;
   return (
     <View style={[StyleSheet.absoluteFill, styles.dock, low && styles.lowDock, !stage && margins]}>
       {notesOpen && <NotesPanel replay={replay} onClose={() => setNotesOpen(false)} />}

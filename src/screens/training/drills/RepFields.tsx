@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Inline } from '../../../components/Layout';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
+import { useIsCrowded } from '../../../components/textRoom';
 import type { Reps } from '../../../domain/drills';
 import { space } from '../../../styles/theme';
-import { useIsCrowded } from '../../../styles/useTheme';
 
 /** Reps and, if the player counted them, successes. Read them with `readReps`. */
 export function RepFields(fields: Record<keyof Reps, Omit<TextFieldProps, 'label'>>): ReactElement {
