@@ -19,7 +19,8 @@ export function preparedQueries(db: Pick<SQLiteDatabase, 'prepareAsync'>): SqlDr
       spent = idle.length > STATEMENTS_KEPT ? idle.shift()?.statement : undefined;
       return rows;
     } finally {
-      await spent?.finalizeAsync();
+      // Finalizing a failed statement fails too, and would hide the real reason.
+      await spent?.finalizeAsync().catch(() => undefined);
     }
   };
 }

@@ -185,6 +185,20 @@ test('a form whose record is deleted keeps its text, and says why it cannot save
   }
 });
 
+test('a delete that fails says why, above its question', async ({ page }) => {
+  await openWithGame(page, '/games');
+  await seed(
+    page,
+    (tx, trigger) => tx.sql(trigger),
+    `CREATE TRIGGER full BEFORE UPDATE ON records BEGIN SELECT RAISE(FAIL, 'disk is full'); END`,
+  );
+  await button(page, 'Delete Tekken 8').click();
+  await button(page, 'Delete').click();
+  await expect(dialog(page).getByRole('alert')).toContainText('Free some space');
+  await button(page, 'Cancel').click();
+  await expect(shown(page, 'Tekken 8')).toBeVisible();
+});
+
 test('the mini player closes with its game, and its unsaved note returns with it', async ({
   page,
   videos,
