@@ -12,6 +12,7 @@ import { useLive } from '../../context/live';
 import { showToast } from '../../context/toasts';
 import { usePaged } from '../../context/usePaged';
 import type { RankEntry } from '../../domain/ranks';
+import { fold } from '../../domain/text';
 import type { Ladder } from '../../services/currentRank';
 import type { Game } from '../../services/games';
 import { listSteps, standingsOf, type Standings } from '../../services/progress';
@@ -33,7 +34,9 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
   const roomy = useWindowDimensions().width >= ROOMY;
   const [filter, setFilter] = useState<Ladder['character']>();
   const { latest, lastLogged } = standings;
-  const filtered = latest.find(({ character }) => character === filter);
+  const isFiltered = ({ character }: RankEntry): boolean =>
+    filter !== undefined && fold(character ?? '') === fold(filter ?? '');
+  const filtered = latest.find(isFiltered);
   const ladder = { gameId: game.id, character: filtered?.character };
   const history = usePaged(['rankHistory', ladder], ['rankEntries'], async (db, limit) =>
     (await listSteps(db, ladder, { limit })).reverse(),
@@ -42,7 +45,7 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
   const model = filtered ?? lastLogged;
 
   const onSaved = (entry: RankEntry): void => {
-    if (entry.character !== filter) setFilter(undefined);
+    if (!isFiltered(entry)) setFilter(undefined);
     showToast(t('progress.logged'));
   };
   const form = (
