@@ -2,10 +2,11 @@ import axe from 'axe-core';
 import de from '../../src/locales/de.json';
 import en from '../../src/locales/en.json';
 import { ROUTE_NAMES } from '../../src/screens/routes';
-import { button, DESKTOP, dialog, expect, field, shown, test } from '../support/browser';
+import { button, DESKTOP, dialog, expect, field, openApp, shown, test } from '../support/browser';
+import { signIn, uniqueEmail, withEmulators } from '../support/cloudBrowser';
 import { layoutFaults } from '../support/layoutFaults';
 import { openWithSample } from '../support/sample';
-import { tour } from '../support/tour';
+import { moveTo, settle, tour } from '../support/tour';
 
 /** One-line previews of the player's own text, which a tap opens whole. */
 const PREVIEWS = ['Make them afraid to duck, then sweep.', 'Weekly finals, my loss'];
@@ -52,6 +53,26 @@ test('every screen fits with text at 200%', async ({ page, context }) => {
   await expectSoundTour(page, en);
   await expect(shown(page, en.planRun.leave)).toHaveCSS('font-size', '32px');
   await expect(page.getByRole('textbox').first()).toHaveCSS('font-size', '32px');
+});
+
+test('the offer and a signed-in account fit 320 points, and pass axe', async ({
+  page,
+  context,
+}) => {
+  const faultsBeside = async (name) => {
+    await expect(button(page, name)).toBeEnabled({ timeout: 90_000 });
+    await settle(page);
+    return [...(await page.evaluate(layoutFaults, [])), ...(await axeFaultsInBothThemes(page))];
+  };
+  await withEmulators(context);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/pro');
+  await page.evaluate('hitstop.hideDevMenu()');
+  expect(await faultsBeside('Start free trial')).toEqual([]);
+
+  await moveTo(page, 'Settings');
+  await signIn(page, uniqueEmail('pro'));
+  expect(await faultsBeside('Sync now')).toEqual([]);
 });
 
 test('the layout check notices each kind of fault', async ({ page }) => {
