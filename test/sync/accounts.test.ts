@@ -2,7 +2,7 @@ import { emulatedClients, uniqueEmail } from '../../dev/emulators/player';
 import { idTokenFor } from '../../dev/emulators/project';
 import { setSubscription } from '../../dev/server/standInStore';
 import { firebaseCloud } from '../../src/services/account/firebaseCloud';
-import { eraseRecords } from '../../src/services/sync/eraseDevice';
+import { eraseRecords } from '../../src/services/sync/eraseRecords';
 import { mergeInto, noteAccountDeleted } from '../../src/services/sync/owner';
 import { cut, DAY, deviceOf, inCloud, proAccount, syncInTurn, twoDevices } from './devices';
 

@@ -1,6 +1,6 @@
 import { RECORD_TYPES } from '../../src/domain/records';
 import { PAGE_SIZE } from '../../src/services/sync/download';
-import { eraseRecords } from '../../src/services/sync/eraseDevice';
+import { eraseRecords } from '../../src/services/sync/eraseRecords';
 import { requeueLeftovers } from '../../src/services/sync/summary';
 import { BATCH_SIZE } from '../../src/services/sync/upload';
 import { createEveryRecord } from '../support/everyRecord';
