@@ -63,6 +63,7 @@ export function ResultList({ results, onNarrow, onEndReached }: Props): ReactEle
     <CardList
       separate
       keyboardDismissMode="on-drag"
+      initialNumToRender={2}
       items={groups}
       renderRow={({ id, hits, more }) => {
         const group = t(`searchAll.groups.${id}`);

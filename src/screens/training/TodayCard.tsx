@@ -9,20 +9,25 @@ import { useLive } from '../../context/live';
 import { useToday } from '../../context/useToday';
 import { oncePerDrill } from '../../domain/planRun';
 import type { Game } from '../../services/games';
-import { plansOn, type Plan } from '../../services/plans';
+import { listSteps, plansOn, type Plan, type Step } from '../../services/plans';
 import { go } from '../navigate';
 import { DrillProgress } from './drills/DrillProgress';
 import { StartButton } from './plans/StartButton';
-import { useRepsToday, useSteps } from './useTraining';
+import { useRepsToday } from './useTraining';
 
 const MOST_PLANS = 3;
 const openPlans = (): void => go('Training', { part: 'plans' });
 
-function PlanToday({ plan }: { plan: Plan }): ReactElement | null {
+function PlanToday({
+  plan,
+  steps,
+  reps,
+}: {
+  plan: Plan;
+  steps: Step[];
+  reps: Record<string, number>;
+}): ReactElement {
   const { t } = useTranslation();
-  const steps = useSteps(plan.id);
-  const reps = useRepsToday(plan.gameId);
-  if (!steps || !reps) return null;
   return (
     <Column>
       <SectionHeader title={t('plans.todayNamed', { name: plan.name })}>
@@ -41,14 +46,22 @@ function PlanToday({ plan }: { plan: Plan }): ReactElement | null {
 export function TodayCard({ game }: { game: Game }): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const plans = useLive(['plansOn', game.id, today], ['plans', 'planSteps'], (db) =>
-    plansOn(db, game.id, today, MOST_PLANS + 1),
+  const plans = useLive(
+    ['plansOn', game.id, today],
+    ['plans', 'planSteps', 'drills'],
+    async (db) => {
+      const found = await plansOn(db, game.id, today, MOST_PLANS + 1);
+      return Promise.all(
+        found.map(async (plan) => ({ plan, steps: await listSteps(db, plan.id) })),
+      );
+    },
   );
-  if (!plans) return null;
+  const reps = useRepsToday(game.id);
+  if (!plans || !reps) return null;
   return (
     <Column>
-      {plans.slice(0, MOST_PLANS).map((plan) => (
-        <PlanToday key={plan.id} plan={plan} />
+      {plans.slice(0, MOST_PLANS).map(({ plan, steps }) => (
+        <PlanToday key={plan.id} plan={plan} steps={steps} reps={reps} />
       ))}
       {plans.length > MOST_PLANS && (
         <Button kind="plain" label={t('plans.seeAll')} onPress={openPlans} />
