@@ -5,6 +5,9 @@ import { usePreferences } from '../../src/context/preferences';
 import { useStore } from '../../src/context/workspace';
 import { go } from '../../src/screens/navigate';
 import { sqliteDriver } from './database';
+// The app loads these on demand. Compiling them in mid-test would use up that step's waiting time.
+import '../../src/components/gestures';
+import '../../src/screens/afterHome';
 
 /** Mounts the whole app on real SQLite, past onboarding unless told otherwise. */
 export async function launch({ services = {}, driver = sqliteDriver(), onboarded = true } = {}) {
