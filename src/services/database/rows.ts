@@ -40,7 +40,11 @@ export interface Row {
 export const ROW_COLUMNS =
   'id, type, created_at, updated_at, deleted, deleted_with_parent, pending, authored, fingerprint, fields';
 const DERIVED_COLUMNS = 'game_id, parent_id, second_parent_id, sort_key, name_key, search';
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 1000;
+const WRITTEN = `${ROW_COLUMNS}, ${DERIVED_COLUMNS}`.split(', ');
+/** Rows reach SQLite's thread as one JSON text, which costs less than thousands of parameters. */
+const WRITE_ROWS = `INSERT OR REPLACE INTO records (${WRITTEN.join()})
+  SELECT ${WRITTEN.map((_, at) => `value ->> ${at}`).join()} FROM json_each(?)`;
 
 export function entryOf(row: Row): StoredEntry {
   return {
@@ -98,11 +102,7 @@ export async function writeRows(
 ): Promise<void> {
   for (let from = 0; from < entries.length; from += ROWS_PER_STATEMENT) {
     const rows = entries.slice(from, from + ROWS_PER_STATEMENT).map(valuesOf);
-    const slots = rows.map((row) => `(?${',?'.repeat(row.length - 1)})`).join();
-    await driver.query(
-      `INSERT OR REPLACE INTO records (${ROW_COLUMNS}, ${DERIVED_COLUMNS}) VALUES ${slots}`,
-      rows.flat(),
-    );
+    await driver.query(WRITE_ROWS, [JSON.stringify(rows)]);
     onProgress?.(from + rows.length, entries.length);
   }
 }
