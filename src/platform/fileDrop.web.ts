@@ -21,7 +21,7 @@ function droppedFile(item: Item): DroppedFile[] {
 export function listenForDrops({ onHover, onDrop }: DropListener): () => void {
   const listening = new AbortController();
   const on = (
-    name: 'dragover' | 'dragleave' | 'drop',
+    name: 'dragenter' | 'dragover' | 'dragleave' | 'drop',
     handle: (transfer: DataTransfer, event: DragEvent) => void,
   ): void =>
     addEventListener(
@@ -33,6 +33,8 @@ export function listenForDrops({ onHover, onDrop }: DropListener): () => void {
       },
       { signal: listening.signal },
     );
+  // Without this a drop is refused if the element under it has only just changed.
+  on('dragenter', () => onHover(true));
   on('dragover', () => onHover(true));
   on('dragleave', (_, event) => onHover(event.relatedTarget !== null));
   on('drop', ({ items }) => {
