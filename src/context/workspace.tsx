@@ -31,10 +31,13 @@ export const useServices = (): AppServices => useWorkspace().services;
 async function refresh(client: QueryClient, changed: ReadonlySet<Topic>): Promise<void> {
   const predicate = (query: Query): boolean =>
     ((query.meta?.topics ?? []) as Topic[]).some((topic) => changed.has(topic));
-  client.removeQueries({
-    predicate: (query) => predicate(query) && query.getObserversCount() === 0,
-  });
+  const unwatched = {
+    predicate: (query: Query) => predicate(query) && query.getObserversCount() === 0,
+  };
+  client.removeQueries(unwatched);
   await client.cancelQueries({ predicate });
+  // A form that closes on this very save has let go of its reads by now.
+  client.removeQueries(unwatched);
   await client.invalidateQueries({ predicate });
 }
 

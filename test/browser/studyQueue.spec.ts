@@ -72,6 +72,7 @@ test('a video added twice offers the replay it has, and another set in it can be
   await button(page, 'Add as another set').click();
   await expect(queueRow(page, '')).toHaveCount(2);
   await paste(page, `${YOUTUBE_LINK}?t=125`);
+  await expect(dialog(page)).toContainText('You already have this video as “Grand finals”.');
   await button(dialog(page), 'Open').click();
   await expect(page.getByRole('heading', { name: 'Grand finals' })).toBeVisible();
   await expect(button(page, 'Add note at 2:05')).toBeVisible();
