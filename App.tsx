@@ -1,20 +1,18 @@
-import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/context/ThemeProvider';
-import { useStartup } from './src/context/useStartup';
+import { useStartup, type Startup } from './src/context/useStartup';
 import { WorkspaceProvider } from './src/context/workspace';
 import { Shell } from './src/navigation/Shell';
 import { ExportBackupButton } from './src/screens/data/ExportBackupButton';
+import { readHomeAhead } from './src/screens/home/reads';
 import { CenteredPage } from './src/screens/shell/CenteredPage';
 import { FailureScreen } from './src/screens/shell/FailureScreen';
 import { Toasts } from './src/screens/shell/Toasts';
 import type { AppServices } from './src/services/appServices';
 import { i18n } from './src/services/language';
-
-void preventAutoHideAsync();
 
 interface Props {
   services: AppServices;
@@ -22,13 +20,8 @@ interface Props {
   children?: ReactNode;
 }
 
-function Startup({ services, children }: Props): ReactElement | null {
+function Phase({ startup, children }: { startup: Startup; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const startup = useStartup(services);
-  useEffect(() => {
-    if (startup.phase !== 'opening') hideSplash();
-  }, [startup.phase]);
-
   switch (startup.phase) {
     case 'opening':
       return null;
@@ -56,12 +49,14 @@ function Startup({ services, children }: Props): ReactElement | null {
   }
 }
 
-export function App(props: Props): ReactElement {
+export function App({ services, children }: Props): ReactElement | null {
+  const startup = useStartup(services, readHomeAhead);
+  if (!startup) return null;
   return (
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider>
         <ThemeProvider>
-          <Startup {...props} />
+          <Phase startup={startup}>{children}</Phase>
           <Toasts />
         </ThemeProvider>
       </SafeAreaProvider>

@@ -38,6 +38,19 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        color: #00bcd4;
+        font:
+          800 30px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          sans-serif;
+      }
       :focus-visible {
         outline: 2px solid var(--focus);
       }
@@ -45,6 +58,11 @@
   </head>
   <body>
     <noscript>Hitstop needs JavaScript.</noscript>
+    <div id="splash" aria-hidden="true">Hitstop</div>
     <div id="root"></div>
+    <script>
+      // The first use of Intl is slow, so it is made while the page waits for the app's code.
+      setTimeout(() => [new Intl.NumberFormat('en'), new Intl.PluralRules('en')]);
+    </script>
   </body>
 </html>

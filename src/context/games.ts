@@ -5,11 +5,15 @@ import { usePreferences } from './preferences';
 
 export const useGames = (): Game[] | undefined => useList('games');
 
+/** The game with this id or, failing that, the first. */
+export const activeAmong = (games: readonly Game[], id: string | null): Game | null =>
+  games.find((game) => game.id === id) ?? games[0] ?? null;
+
 /** The game the player is working in: undefined while loading, null if there are none. */
 export function useActiveGame(): Game | null | undefined {
   const games = useGames();
   const id = usePreferences((preferences) => preferences.activeGameId);
-  return games && (games.find((game) => game.id === id) ?? games[0] ?? null);
+  return games && activeAmong(games, id);
 }
 
 export function setActiveGame(activeGameId: string): void {

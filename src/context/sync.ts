@@ -4,7 +4,7 @@ import type { Entitlement } from '../domain/entitlement';
 import type { AccountUser } from '../services/account/cloud';
 import type { SyncOutcome, SyncProgress, SyncRun } from '../services/sync/run';
 import { checkEntitlement, cloudOf, useSession } from './session';
-import { useServices, useStore, type Workspace } from './workspace';
+import { useWorkspace, type Workspace } from './workspace';
 
 const SYNC = { queryKey: ['sync'] };
 const INTERVAL_MS = 5 * 60_000;
@@ -66,7 +66,7 @@ async function runSync(
 
 /** Sync as one shared query, so only one run goes on at a time. One caller has it `scheduled`. */
 export function useSyncQuery({ scheduled = false } = {}): UseQueryResult<SyncOutcome> {
-  const workspace = { store: useStore(), services: useServices() };
+  const workspace = useWorkspace();
   const user = useSession((session) => workspace.services.account && session.user);
   const suspended = useSyncActivity((activity) => activity.suspended);
   return useQuery({

@@ -1,24 +1,17 @@
-import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { AppServices } from '../services/appServices';
 import type { Store } from '../services/database/store';
-import type { Topic } from '../services/database/transaction';
 
 export interface Workspace {
   store: Store;
   services: AppServices;
+  queries: QueryClient;
 }
 
 const WorkspaceContext = createContext<Workspace | null>(null);
 
-function useWorkspace(): Workspace {
+export function useWorkspace(): Workspace {
   const workspace = useContext(WorkspaceContext);
   if (!workspace) throw new Error('The workspace is not open');
   return workspace;
@@ -27,20 +20,6 @@ function useWorkspace(): Workspace {
 export const useStore = (): Store => useWorkspace().store;
 export const useServices = (): AppServices => useWorkspace().services;
 
-/** Reads again what is on screen and forgets the rest, so that no screen opens on old data. */
-async function refresh(client: QueryClient, changed: ReadonlySet<Topic>): Promise<void> {
-  const predicate = (query: Query): boolean =>
-    ((query.meta?.topics ?? []) as Topic[]).some((topic) => changed.has(topic));
-  const unwatched = {
-    predicate: (query: Query) => predicate(query) && query.getObserversCount() === 0,
-  };
-  client.removeQueries(unwatched);
-  await client.cancelQueries({ predicate });
-  // A form that closes on this very save has let go of its reads by now.
-  client.removeQueries(unwatched);
-  await client.invalidateQueries({ predicate });
-}
-
 export function WorkspaceProvider({
   workspace,
   children,
@@ -48,14 +27,9 @@ export function WorkspaceProvider({
   workspace: Workspace;
   children: ReactNode;
 }): ReactElement {
-  const [client] = useState(() => new QueryClient());
-  useEffect(
-    () => workspace.store.subscribe((changed) => void refresh(client, changed)),
-    [workspace, client],
-  );
   return (
     <WorkspaceContext value={workspace}>
-      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+      <QueryClientProvider client={workspace.queries}>{children}</QueryClientProvider>
     </WorkspaceContext>
   );
 }

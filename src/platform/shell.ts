@@ -1,6 +1,11 @@
 import { reloadAppAsync } from 'expo';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { Appearance } from 'react-native';
 import type { Theme } from '../styles/theme';
+
+void preventAutoHideAsync();
+
+export const hideSplash = hide;
 
 /** A phone runs one copy of the app, so its database is always free. */
 export async function claimDatabase(_onWaiting: () => void): Promise<void> {}

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { IconName } from '../../components/Icon';
 import { useWrite } from '../../context/actions';
-import { useLive } from '../../context/live';
+import { useLive, type LiveRead } from '../../context/live';
 import { offerUndo, showToast } from '../../context/toasts';
 import { usePaged, type Paged } from '../../context/usePaged';
 import { fold } from '../../domain/text';
@@ -21,11 +21,14 @@ export const FOCUS_ICONS: Record<FocusItem['refType'], IconName> = {
 
 const TOPICS = ['focusItems', 'techs', 'characters'] as const;
 
-export function useActiveFocus(gameId: string): NamedFocusItem[] | undefined {
-  return useLive(['activeFocus', gameId], TOPICS, (db) =>
-    listFocus(db, { where: { gameId, done: false } }),
-  );
-}
+export const activeFocusRead = (gameId: string): LiveRead<NamedFocusItem[]> => [
+  ['activeFocus', gameId],
+  TOPICS,
+  (db) => listFocus(db, { where: { gameId, done: false } }),
+];
+
+export const useActiveFocus = (gameId: string): NamedFocusItem[] | undefined =>
+  useLive(...activeFocusRead(gameId));
 
 /** Done items, the latest first. */
 export function useDoneFocus(gameId: string): Paged<NamedFocusItem> {

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { RowButton } from '../../components/RowButton';
 import { Text } from '../../components/Text';
 import { setActiveGame } from '../../context/games';
-import { useLive } from '../../context/live';
+import { useLive, type LiveRead } from '../../context/live';
 import { useFormat } from '../../context/useFormat';
 import type { RankStep } from '../../domain/ranks';
 import { currentRanks, rankTrend, type GameRank } from '../../services/currentRank';
@@ -17,6 +17,18 @@ import { useIsWide } from '../../styles/useTheme';
 import { go } from '../navigate';
 import { ChangeBadge } from '../progress/ChangeBadge';
 import { Sparkline } from './Sparkline';
+
+export const ranksRead: LiveRead<GameRank[]> = [
+  ['currentRanks'],
+  ['games', 'rankEntries'],
+  currentRanks,
+];
+
+export const trendRead = (gameId: string): LiveRead<RankStep[]> => [
+  ['rankTrend', gameId],
+  ['rankEntries'],
+  (db) => rankTrend(db, gameId),
+];
 
 function openProgress(gameId: string): void {
   setActiveGame(gameId);
@@ -66,8 +78,8 @@ function OtherGame({ rank }: { rank: GameRank }): ReactElement {
 /** The active game's rank and trend, over a line for each other game that has a rank. */
 export function RankCard({ game }: { game: Game }): ReactElement | null {
   const { t } = useTranslation();
-  const trend = useLive(['rankTrend', game.id], ['rankEntries'], (db) => rankTrend(db, game.id));
-  const ranks = useLive(['currentRanks'], ['games', 'rankEntries'], currentRanks);
+  const trend = useLive(...trendRead(game.id));
+  const ranks = useLive(...ranksRead);
   if (!trend || !ranks) return null;
   const current = trend.at(-1);
   return (

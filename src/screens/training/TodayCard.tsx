@@ -5,7 +5,7 @@ import { RowCard } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useLive } from '../../context/live';
+import { useLive, type LiveRead } from '../../context/live';
 import { useToday } from '../../context/useToday';
 import { oncePerDrill } from '../../domain/planRun';
 import type { Game } from '../../services/games';
@@ -17,6 +17,18 @@ import { useRepsToday } from './useTraining';
 
 const MOST_PLANS = 3;
 const openPlans = (): void => go('Training', { part: 'plans' });
+
+export const plansRead = (
+  gameId: string,
+  day: string,
+): LiveRead<{ plan: Plan; steps: Step[] }[]> => [
+  ['plansOn', gameId, day],
+  ['plans', 'planSteps', 'drills'],
+  async (db) => {
+    const found = await plansOn(db, gameId, day, MOST_PLANS + 1);
+    return Promise.all(found.map(async (plan) => ({ plan, steps: await listSteps(db, plan.id) })));
+  },
+];
 
 function PlanToday({
   plan,
@@ -45,17 +57,7 @@ function PlanToday({
 /** Today's plans, each with its drills' progress. */
 export function TodayCard({ game }: { game: Game }): ReactElement | null {
   const { t } = useTranslation();
-  const today = useToday();
-  const plans = useLive(
-    ['plansOn', game.id, today],
-    ['plans', 'planSteps', 'drills'],
-    async (db) => {
-      const found = await plansOn(db, game.id, today, MOST_PLANS + 1);
-      return Promise.all(
-        found.map(async (plan) => ({ plan, steps: await listSteps(db, plan.id) })),
-      );
-    },
-  );
+  const plans = useLive(...plansRead(game.id, useToday()));
   const reps = useRepsToday(game.id);
   if (!plans || !reps) return null;
   return (

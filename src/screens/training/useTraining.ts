@@ -1,4 +1,4 @@
-import { useLive } from '../../context/live';
+import { useLive, type LiveRead } from '../../context/live';
 import { showError } from '../../context/toasts';
 import { useToday } from '../../context/useToday';
 import { useStore } from '../../context/workspace';
@@ -9,13 +9,16 @@ export function useSteps(planId: string): Step[] | undefined {
   return useLive(['steps', planId], ['planSteps', 'drills'], (db) => listSteps(db, planId));
 }
 
-/** Today's reps in a game, by drill. */
-export function useRepsToday(gameId: string): Record<string, number> | undefined {
-  const today = useToday();
-  return useLive(['reps', gameId, today], ['drillLogs'], (db) =>
-    db.totalsBy('drillLogs', 'drillId', { where: { gameId }, from: today, to: today, sum: 'reps' }),
-  );
-}
+/** A day's reps in a game, by drill. */
+export const repsRead = (gameId: string, day: string): LiveRead<Record<string, number>> => [
+  ['reps', gameId, day],
+  ['drillLogs'],
+  (db) =>
+    db.totalsBy('drillLogs', 'drillId', { where: { gameId }, from: day, to: day, sum: 'reps' }),
+];
+
+export const useRepsToday = (gameId: string): Record<string, number> | undefined =>
+  useLive(...repsRead(gameId, useToday()));
 
 export function useDueCount(gameId: string): number | undefined {
   const store = useStore();
