@@ -8,10 +8,12 @@ const REACH = 160;
 
 /** The longest start of a text that folds to no more than `length` characters. */
 function unfold(text: string, length: number): number {
-  let [low, high] = [0, text.length];
+  const fits = (end: number): boolean => fold(text.slice(0, end)).length <= length;
+  // Most text folds letter for letter.
+  let [low, high] = fits(length) && !fits(length + 2) ? [length, length + 1] : [0, text.length];
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    if (fold(text.slice(0, middle)).length <= length) low = middle;
+    if (fits(middle)) low = middle;
     else high = middle - 1;
   }
   return low;

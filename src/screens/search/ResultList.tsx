@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
@@ -7,24 +7,23 @@ import { Column } from '../../components/Layout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useGames } from '../../context/games';
 import type { Quoted } from '../../services/hits';
-import type { Searched } from '../../services/search/searchEverything';
 import { space } from '../../styles/theme';
 import { HitRow } from '../shared/HitRow';
 import { MoveResult } from './MoveResult';
-import type { Results } from './useSearch';
+import { EVERY_GROUP, type Extent, type Results } from './useSearch';
+
+const PAGE = 50;
 
 interface Props {
   results: Results;
-  /** Narrows the results to one group or, without one, widens them again. */
-  onNarrow: (only?: Searched) => void;
-  onEndReached: () => void;
+  onExtend: (extent: Extent) => void;
 }
 
-/** The first few results of every group, or all of one. */
-export function ResultList({ results, onNarrow, onEndReached }: Props): ReactElement {
+/** The first few results of every group, or all of one. A keystroke does not redraw them. */
+export const ResultList = memo(function ResultList({ results, onExtend }: Props): ReactElement {
   const { t } = useTranslation();
   const otherGames = useGames()?.filter(({ id }) => id !== results.game?.id);
-  const { groups, only, query } = results;
+  const { groups, only, query, limit } = results;
 
   const row = (found: Quoted): ReactElement => {
     const game = otherGames?.find(
@@ -45,14 +44,14 @@ export function ResultList({ results, onNarrow, onEndReached }: Props): ReactEle
         keyboardDismissMode="on-drag"
         items={groups[0]?.hits}
         renderRow={row}
-        onEndReached={groups[0]?.more ? onEndReached : undefined}
+        onEndReached={groups[0]?.more ? () => onExtend({ only, limit: limit * 2 }) : undefined}
         header={
           <SectionHeader title={t(`searchAll.groups.${only}`)}>
             <Button
               compact
               kind="plain"
               label={t('searchAll.allResults')}
-              onPress={() => onNarrow()}
+              onPress={() => onExtend(EVERY_GROUP)}
             />
           </SectionHeader>
         }
@@ -61,9 +60,11 @@ export function ResultList({ results, onNarrow, onEndReached }: Props): ReactEle
   }
   return (
     <CardList
+      key={query}
       separate
       keyboardDismissMode="on-drag"
-      initialNumToRender={2}
+      initialNumToRender={groups[0]?.more ? 1 : 2}
+      maxToRenderPerBatch={2}
       items={groups}
       renderRow={({ id, hits, more }) => {
         const group = t(`searchAll.groups.${id}`);
@@ -76,7 +77,7 @@ export function ResultList({ results, onNarrow, onEndReached }: Props): ReactEle
                   kind="plain"
                   label={t('searchAll.seeAll')}
                   aria-label={t('searchAll.seeAllOf', { group })}
-                  onPress={() => onNarrow(id)}
+                  onPress={() => onExtend({ only: id, limit: PAGE })}
                 />
               )}
             </SectionHeader>
@@ -86,4 +87,4 @@ export function ResultList({ results, onNarrow, onEndReached }: Props): ReactEle
       }}
     />
   );
-}
+});

@@ -9,7 +9,6 @@ import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
 import { QUERY_LIMIT } from '../../domain/search/query';
 import { useShortcuts } from '../../platform/useShortcuts';
-import type { Search } from '../../services/search/searchEverything';
 import { space } from '../../styles/theme';
 import { useIsWide, useReadableWidth } from '../../styles/useTheme';
 import { useParams } from '../navigate';
@@ -17,17 +16,14 @@ import type { Routes } from '../routes';
 import { openRecord } from '../shared/openRecord';
 import { Screen } from '../shared/Screen';
 import { ResultList } from './ResultList';
-import { useSearch } from './useSearch';
+import { EVERY_GROUP, useSearch } from './useSearch';
 
-const EVERY_GROUP = { limit: 5 };
-const PAGE = 50;
-
-export function SearchScreen(): ReactElement {
+function Finder(): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
   const navigation = useNavigation<NavigationProp<Routes, 'Search'>>();
   const [text, setText] = useState(useParams<'Search'>().q ?? '');
-  const [extent, setExtent] = useState<Pick<Search, 'only' | 'limit'>>(EVERY_GROUP);
+  const [extent, setExtent] = useState(EVERY_GROUP);
   const tooLong = text.length > QUERY_LIMIT;
   const results = useSearch({ ...extent, query: tooLong ? '' : text.trim() });
   const readable = useReadableWidth();
@@ -48,7 +44,7 @@ export function SearchScreen(): ReactElement {
     if (wide && first) openRecord(first.type, first.record);
   };
   return (
-    <Screen title={t('sections.Search')}>
+    <>
       <Column style={[styles.top, readable]}>
         <SearchField
           ref={field}
@@ -67,13 +63,7 @@ export function SearchScreen(): ReactElement {
           />
         )}
       </Column>
-      {!!results?.groups.length && (
-        <ResultList
-          results={results}
-          onNarrow={(only) => setExtent(only ? { only, limit: PAGE } : EVERY_GROUP)}
-          onEndReached={() => setExtent({ only: results.only, limit: results.limit * 2 })}
-        />
-      )}
+      {!!results?.groups.length && <ResultList results={results} onExtend={setExtent} />}
       {results?.groups.length === 0 && (
         <Page>
           <EmptyState
@@ -89,6 +79,15 @@ export function SearchScreen(): ReactElement {
           />
         </Page>
       )}
+    </>
+  );
+}
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('sections.Search')}>
+      <Finder />
     </Screen>
   );
 }

@@ -11,6 +11,11 @@ import {
 
 type Asked = Omit<Search, 'roster'>;
 
+/** Which groups to search, and how far. */
+export type Extent = Pick<Search, 'only' | 'limit'>;
+
+export const EVERY_GROUP: Extent = { limit: 5 };
+
 export interface Results extends Asked {
   groups: ResultGroup[];
 }
