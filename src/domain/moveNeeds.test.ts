@@ -47,6 +47,22 @@ it('reads the name and the startup cell where the input does not say', () => {
   expect(needs).toEqual(['meter', 'situation', 'meter', 'earlierHit', 'jump', 'nothing']);
 });
 
+it.each([
+  ['Super Art 2 | 9', 'meter'],
+  ['Comet Fist (critical art) | 5', 'meter'],
+  ['rage art | i20', 'meter'],
+  ['レイジアーツ | 20', 'meter'],
+  ['COMET FIST | 9 + 6', 'meter'],
+  ['df+1+2 | i20 |||||| * Rage Art', 'meter'],
+  ['FC.1+2 | i18 ||||| Rage Drive', 'meter'],
+  ['Comet Fist | 8 |||||| Meter: -100%', 'meter'],
+  ['Super Kick | 12', 'nothing'],
+  ['2MK | 8 |||||| Cancels into a Super Art', 'nothing'],
+  ['2MK | 8 |||||| Meter: 5%', 'nothing'],
+])('tells a super without its input: %s needs %s', (line, need) => {
+  expect(needsOf(table(line)[0], 'numpad')).toBe(need);
+});
+
 it('lets an NRS special be buffered', () => {
   expect(needsOf({ input: 'B,F+2' }, 'nrs')).toBe('nothing');
 });

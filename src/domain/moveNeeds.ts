@@ -1,3 +1,4 @@
+import { isCostNote } from './frames/meterCost';
 import type { Fields } from './records';
 import type { NotationStyle } from './records/games';
 
@@ -50,17 +51,33 @@ const SIGNS: readonly Sign[] = [
     need: 'meter',
     input:
       /^[HR]\.[a-zA-Z/,+.]*[1-4](?!\w)|[+\d](PP|KK)|(236|214)\W?(236|214)|qc[fb],? ?qc[fb]|720/,
-    words:
-      /\b(OD|EX|CA|SA[1-3]|VT[C12]?|Heat (Burst|Smash)|Rage (Art|Drive)|Drive Impact|Fatal Blow)\b|^\[[A-Za-z ]{4,}\]/,
+    words: /\b(OD|EX|CA|SA[1-3]|VT[C12]?|Drive Impact)\b|^\[[A-Za-z ]{4,}\]/,
   },
-  { need: 'crouch', input: /^((ws|h?fc)[.+ ]?[udfb/,+]*[1-4]|while (standing|rising|crouching))/i },
 ];
+
+const FROM_CROUCH = /^((ws|h?fc)[.+ ]?[udfb/,+]*[1-4]|while (standing|rising|crouching))/i;
 
 /** Tekken's motions and dashes cannot be buffered whole in blockstun, so they add to the startup. */
 const TEKKEN_MOTION =
   /^(?!uf,n,)(ss|wr|[qh]c[fb]|ff|bb|[udfb/]{1,3}\*?[,:])[udfbnqch/,:+. ]*[1-4](?!\w)/i;
 
+const SUPER =
+  /\b((super|critical|rage) arts?|heat (burst|smash)|rage drive|fatal blow)\b|\((super|overdrive)\)|(スーパー|クリティカル|レイジ)アーツ|ヒート(バースト|スマッシュ)|超必殺技|(슈퍼|크리티컬|레이지) ?아츠/i;
+/** `9+6` is the frames before and after a super's flash. */
+const SUPER_FLASH = /^\d+f? ?\+ ?\d/i;
+
 const plain = (text = ''): string => text.normalize('NFKC').trim();
+
+/** Only the first line of the notes counts, since later ones speak of other moves. */
+function isSuper({ input, name, startupText, notes = '' }: DescribedMove): boolean {
+  const label = plain(notes.split('\n', 1)[0]).replace(/^[*-] /, '');
+  return (
+    SUPER.test(`${plain(input)}\n${plain(name)}`) ||
+    SUPER_FLASH.test(plain(startupText)) ||
+    SUPER.exec(label)?.[0] === label ||
+    isCostNote(label)
+  );
+}
 
 /** Whether an input is Tekken's kind, also in a game left on the default notation. */
 export function isTekkenInput(input: string, notation: NotationStyle): boolean {
@@ -77,6 +94,8 @@ export function needsOf(move: DescribedMove, notation: NotationStyle): Need {
     (each) => each.input?.test(input) || each.words?.test(input) || each.words?.test(name),
   );
   if (sign) return sign.need;
+  if (isSuper(move)) return 'meter';
+  if (FROM_CROUCH.test(input)) return 'crouch';
   if (startup.startsWith(',')) return 'earlierHit';
   return notation !== 'nrs' && TEKKEN_MOTION.test(input) ? 'motion' : 'nothing';
 }

@@ -80,6 +80,20 @@ it('makes -36(-39) an unsafe move with punishes', async () => {
   expect(findPunishes(blocked, [await find('1')], 'tekken').ready).toMatchObject([{ input: '1' }]);
 });
 
+it.each([
+  ['Super art gauge', ['0', '', '3'], ['Comet']],
+  ['Meter', ['2.5%', '5', '-100%'], ['Comet']],
+  ['Meter', ['2', '4', '0'], []],
+])('sets apart the supers of a sheet whose %s column holds %j', async (heading, cells, supers) => {
+  const { run, moves } = await workspace();
+  const rows = ['Jab', 'Sweep', 'Comet'].map((name, at) => `Ace,${name},8,-12,${cells[at]}`);
+  await run([sourceOf([`Character,Name,Startup,Block,${heading}`, ...rows].join('\n'))]);
+  const table = await moves();
+  const { ready, apart } = findPunishes(table[0], table, 'numpad');
+  expect(ready).toHaveLength(table.length - supers.length);
+  expect(apart).toMatchObject(supers.map((input) => ({ reason: 'meter', moves: [{ input }] })));
+});
+
 it('offers a safe limit only when the jab does not fit the present one', async () => {
   const { store, game, run } = await workspace();
   await run(sheet('Kazuya,1,,i10,+1,+8,', 'Kazuya,BT.1,,i8,-3,+8,'));

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { MOVE_LIMITS } from '../../records/frames';
 import { characterName } from '../../records/games';
+import { costNoter } from '../meterCost';
 import { FRAME_COLUMNS, type Frames, type Move } from '../move';
 import { readCell } from '../readCell';
 import { playerName } from './characterNames';
@@ -84,7 +85,9 @@ function fieldsOf(cell: (role: Role) => string, columns: Columns, keepsName: boo
     fields[role] = readCell(role, cell(role));
     fields[`${role}Text`] = cell(role);
   }
-  for (const role of TEXT_ROLES) if (columns[role] !== undefined) fields[role] = cell(role);
+  for (const role of TEXT_ROLES) {
+    if (columns[role] !== undefined || cell(role)) fields[role] = cell(role);
+  }
   return fields;
 }
 
@@ -92,6 +95,7 @@ function fieldsOf(cell: (role: Role) => string, columns: Columns, keepsName: boo
 export function readMoves(sheet: Sheet, columns: Columns): Reading {
   const reading: Reading = { moves: [], skipped: [] };
   const checkWidth = widthCheck(sheet, columns);
+  const costOf = costNoter(sheet.header, sheet.rows);
   const exported = sheet.kind === 'exported';
   // A character is often written once, in a cell merged down the side of their moves.
   let character = { written: '', name: '', fits: true };
@@ -99,7 +103,9 @@ export function readMoves(sheet: Sheet, columns: Columns): Reading {
   for (const row of sheet.rows) {
     const { line, cells } = row;
     if (!exported && isFurniture(cells, sheet.header)) continue;
-    const cell = (role: Role): string => cells[columns[role] ?? cells.length] ?? '';
+    const matched = (role: Role): string => cells[columns[role] ?? cells.length] ?? '';
+    const notes = [costOf(cells), matched('notes')].filter(Boolean).join('\n');
+    const cell = (role: Role): string => (role === 'notes' ? notes : matched(role));
     const isHeading = sheet.kind === 'foreign' && isSectionHeading(cells, cell('input'));
     let reason = isHeading ? undefined : checkWidth(cells);
 
