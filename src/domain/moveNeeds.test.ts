@@ -26,9 +26,9 @@ it.each(
 it.each(
   cases({
     nothing:
-      '5LP | cr.MK | CR.MK | c.S | f.S | 2D | [4]6H | qcf+HP | f,d,df+LP | 360+MP | PPP | stand HP (hold) | Crouching Light Punch | しゃがみ中K | 4タメ6+弱K | Heat Knuckle',
+      '5LP | cr.MK | CR.MK | c.S | f.S | 2D | [4]6H | qcf+HP | f,d,df+LP | 360+MP | PPP | stand HP (hold) | Crouching Light Punch | しゃがみ中K | 4タメ6+弱K | Heat Knuckle | Anti Air',
     meter: '623PP | 236236K | qcf,qcf+P | 236・236P | 720+P | OD Sonic Boom | stand LP VTC',
-    jump: 'j.H | J>LP | JHK | 9>214K | jump MK | Jumping Heavy Kick | qcb+LK(air) | ジャンプ弱P',
+    jump: 'j.H | J>LP | JHK | 9>214K | jump MK | Jumping Heavy Kick | qcb+LK(air) | L COMET AIR | ジャンプ弱P',
     earlierHit: '5MP>5LK | MP > HP | >63214+P | 5LP X2',
     situation: '6KKK(ガード中) | Reflect Projectile',
   }),

@@ -21,7 +21,8 @@ interface Sign {
 const SIGNS: readonly Sign[] = [
   {
     need: 'jump',
-    input: /^(n?j[.>]|[789] ?>|air[. ]|j[1-9]?\[?[lmh][pk]\b|j[1-9]?[a-dhklmps]$|j[ijub]?[1-4]$)/i,
+    input:
+      /^(n?j[.>]|[789] ?>|air[. ]|j[1-9]?\[?[lmh][pk]\b|j[1-9]?[a-dhklmps]$|j[ijub]?[1-4]$)|(?<!anti) air$/i,
     words:
       /^(neutral |forward )?jump(ing)? [lmh](\w+ (punch|kick)|[pk])\b|\((air|airborne)\)|during (a )?(\w+ )?jump|in the air|while landing|ジャンプ|空中/i,
   },
