@@ -32,6 +32,39 @@ const PASSES: readonly Pass[] = [
   },
 ];
 
+/** The moves that share their key with no other. */
+function loners<M extends Named>(
+  moves: readonly M[],
+  keyOf: (input: string) => string,
+): Map<string, M> {
+  const byKey = new Map<string, M>();
+  const repeated: string[] = [];
+  for (const move of moves) {
+    const key = keyOf(move.input);
+    if (byKey.has(key)) repeated.push(key);
+    byKey.set(key, move);
+  }
+  for (const key of repeated) byKey.delete(key);
+  return byKey;
+}
+
+/** An input that each side has just once is one move, whatever each side calls it. */
+function pairRenamed(
+  table: readonly Move[],
+  incoming: readonly SheetFields[],
+  pairs: Map<SheetFields, Move>,
+): void {
+  for (const keyOf of [(input: string): string => input, inputKey]) {
+    if (pairs.size === Math.min(table.length, incoming.length)) return;
+    const taken = new Set(pairs.values());
+    const known = loners(table, keyOf);
+    for (const [key, fields] of loners(incoming, keyOf)) {
+      const move = known.get(key);
+      if (move && !taken.has(move) && !pairs.has(fields)) pairs.set(fields, move);
+    }
+  }
+}
+
 function pairUp(table: readonly Move[], incoming: readonly SheetFields[]): Map<SheetFields, Move> {
   const pairs = new Map<SheetFields, Move>();
   for (const { keys, allows = () => true } of PASSES) {
@@ -45,6 +78,7 @@ function pairUp(table: readonly Move[], incoming: readonly SheetFields[]): Map<S
       if (fields && move && allows(fields, move)) pairs.set(fields, move);
     });
   }
+  pairRenamed(table, incoming, pairs);
   return pairs;
 }
 

@@ -65,6 +65,36 @@ it('keeps my notes, my own moves and the columns that a file lacks, and slots ne
   ]);
 });
 
+it('keeps my notes on a move that a newer sheet renames', async () => {
+  const { store, run, moves } = await workspace();
+  await run(
+    sheet('Law,d/f+2,Upper,15,-7,30,', 'Law,UF+4,Late,25,-11,20,', 'Law,uf+4,Hop,15,-13,30,'),
+  );
+  const [upper, late, hop] = await moves();
+  await store.write((tx) => tx.update('moveRows', upper.id, { myNotes: 'Step it' }));
+  await run(
+    sheet('Law,df+2,Lift,15,-7,30,', 'Law,uf+4,Kick,15,-13,30,', 'Law,UF+4,Slow,25,-11,20,'),
+  );
+  expect(await moves()).toMatchObject([
+    { id: upper.id, name: 'Lift', myNotes: 'Step it' },
+    { id: late.id, name: 'Slow' },
+    { id: hop.id, name: 'Kick' },
+  ]);
+});
+
+it.each([
+  ['the table', ['Fireball', 'Charged'], ['Denjin']],
+  ['the sheet', ['Fireball'], ['Hadoken', 'Charged']],
+])('guesses no rename where %s repeats the input', async (_, older, newer) => {
+  const { run, moves } = await workspace();
+  for (const names of [older, newer]) {
+    await run(sheet(...names.map((name) => `Ryu,236P,${name},16,-5,2,`)));
+  }
+  expect((await moves()).map(({ name }) => name).sort()).toEqual(
+    [...new Set([...older, ...newer])].sort(),
+  );
+});
+
 it('does not mistake a held direction for a tapped one', async () => {
   const { store, game, run } = await workspace();
   await run(sheet('Law,UF+4,,25,-11,20,', 'Law,uf+4,,15,-13,30,'));
