@@ -1,6 +1,7 @@
 import { storeWithFrames } from '../../test/support/matchup';
 import { addTables, table } from '../../test/support/moveTables';
 import { makeFrameQuiz } from './frameQuiz';
+import { clearTable } from './frames/tables';
 import { addStar, listStarredPunishes } from './punishStars';
 
 let app;
@@ -48,6 +49,28 @@ it('after a patch refreshes the same cards, but not those rewritten or deleted',
     { id: before.about('uf+4')[0].id, answer: 'Safe: -9 on block' },
     { answer: 'Nothing is known to be fast enough' },
   ]);
+});
+
+it('keeps its cards when the table is cleared and imported again', async () => {
+  const before = await make();
+  await app.store.write((tx) => clearTable(tx, app.Paul.id));
+  const tables = { Paul: table('uf+4 | i15 | -14 |||| Hopkick') };
+  const { Paul } = await app.store.write((tx) => addTables(tx, { gameId: app.game.id, tables }));
+  const { cards, about } = await make(Paul);
+  expect(cards).toHaveLength(before.cards.length);
+  expect(about('uf+4')[0]).toMatchObject({
+    id: before.about('uf+4')[0].id,
+    answer: 'Unsafe: -14 on block',
+  });
+});
+
+it('says whose punish it is, unless it is the main’s', async () => {
+  await star();
+  await app.store.write((tx) =>
+    addStar(tx, app.Paul.moves['uf+4'], app.Jin.moves['1,2'], app.Jin.id),
+  );
+  const { answer } = (await make()).about('uf+4')[1];
+  expect(answer.replace('Your pick: ', '').split(' · ').sort()).toEqual(['1,2 (Jin)', 'db+1,2']);
 });
 
 it('keeps a short quiz to a dozen moves, half of them safe, with those written about', async () => {

@@ -4,6 +4,7 @@ import { frameText, type Move } from '../domain/frames/move';
 import { safetyOf } from '../domain/frames/safety';
 import { findPunishes } from '../domain/punishes';
 import type { Saved } from '../domain/records';
+import { withAside } from '../domain/withAside';
 import { findCharacter, listCharacters, type Character } from './characters';
 import type { Reader } from './database/reader';
 import { recordOf } from './database/rows';
@@ -15,21 +16,26 @@ import { labelOf, listStarredPunishes, stillWorks, type StarredPunish } from './
 export type QuizLength = 'short' | 'full';
 
 type Quiz = Saved<'quizzes'>;
-type Asks = NonNullable<Saved<'quizCards'>['generated']>['asks'];
+type Card = Saved<'quizCards'>;
+type Asks = NonNullable<Card['generated']>['asks'];
 
 interface Matchup {
   game: Game;
   theirs: Move[];
   mine: Move[];
+  /** Everyone but the player's main. */
+  others: Character[];
   stars: StarredPunish[];
 }
 
 const MOST_ANSWERS = { starred: 8, offered: 3 };
 
 async function loadMatchup(db: Reader, game: Game, opponentId: string): Promise<Matchup> {
-  const main = findCharacter(await listCharacters(db, game.id), game.mainCharacter);
+  const roster = await listCharacters(db, game.id);
+  const main = findCharacter(roster, game.mainCharacter);
   return {
     game,
+    others: roster.filter((character) => character !== main),
     theirs: await db.list('moveRows', { where: { characterId: opponentId } }),
     mine: main ? await db.list('moveRows', { where: { characterId: main.id } }) : [],
     stars: await listStarredPunishes(db, { gameId: game.id, opponentCharacterId: opponentId }),
@@ -50,14 +56,16 @@ async function movesToAsk(db: Reader, matchup: Matchup, length: QuizLength): Pro
 }
 
 /** The player's starred answers or, without any, the best by frames. Null if nothing is in time. */
-function punishOf(move: Move, { stars, mine, game }: Matchup): string | null {
+function punishOf(move: Move, { stars, mine, others, game }: Matchup): string | null {
+  const withOwner = ({ answer, myCharacterId }: StarredPunish): string =>
+    withAside(labelOf(answer), others.find(({ id }) => id === myCharacterId)?.name);
   const starred = stars.filter((star) => star.move.id === move.id && stillWorks(star));
   const source = starred.length > 0 ? 'starred' : 'offered';
   const found =
     source === 'starred'
-      ? starred.map(({ answer }) => answer)
-      : findPunishes(move, mine, game.notation).ready;
-  const answers = found.slice(0, MOST_ANSWERS[source]).map(labelOf).join(' · ');
+      ? starred.map(withOwner)
+      : findPunishes(move, mine, game.notation).ready.map(labelOf);
+  const answers = found.slice(0, MOST_ANSWERS[source]).join(' · ');
   return answers ? t(`frameQuiz.answers.${source}`, { answers }) : null;
 }
 
@@ -74,6 +82,29 @@ export async function findFrameQuiz(
 ): Promise<Quiz | null> {
   const where = { gameId, opponentCharacterId };
   return (await db.list('quizzes', { where, limit: 1 }))[0] ?? null;
+}
+
+/**
+ * Makes the function that finds a move's card, deleted or not. A table that was cleared and imported
+ * again has new moves, which take over the cards that ask their questions.
+ */
+async function cardFinder(
+  db: Reader,
+  quiz: Quiz,
+  moves: readonly Move[],
+): Promise<(move: Move, asks: Asks, question: string) => Card | undefined> {
+  const entries = await db.entries(`parent_id = ? AND +type = 'quizCards' ORDER BY sort_key`, [
+    quiz.id,
+  ]);
+  const cards = entries.map((entry) => recordOf<'quizCards'>(entry));
+  const byMove = new Map(cards.map((card) => [`${card.moveId} ${card.generated?.asks}`, card]));
+  const moveIds = new Set(moves.map(({ id }) => id));
+  const orphans = cards.filter(({ moveId }) => moveId && !moveIds.has(moveId));
+  const adopt = (question: string): Card | undefined => {
+    const at = orphans.findIndex((card) => card.question === question);
+    return at < 0 ? undefined : orphans.splice(at, 1)[0];
+  };
+  return (move, asks, question) => byMove.get(`${move.id} ${asks}`) ?? adopt(question);
 }
 
 /**
@@ -97,22 +128,23 @@ export async function makeFrameQuiz(
       opponentCharacterId: opponent.id,
       title: t('frameQuiz.title', { character }),
     }));
-  const earlier = await tx.entries(`parent_id = ? AND +type = 'quizCards'`, [quiz.id]);
-  const cards = new Map(
-    earlier
-      .map((entry) => recordOf<'quizCards'>(entry))
-      .map((card) => [`${card.moveId} ${card.generated?.asks}`, card]),
-  );
+  const cardFor = await cardFinder(tx, quiz, matchup.theirs);
 
   const drafts = matchup.theirs.flatMap((move) =>
     (['safety', 'punish'] as const).flatMap((asks) => {
-      const card = cards.get(`${move.id} ${asks}`);
+      const question = t(`frameQuiz.questions.${asks}`, {
+        character,
+        move: withAside(move.input, move.name),
+      });
+      const card = cardFor(move, asks, question);
       const wanted = card
         ? !card.deleted && card.answer === card.generated?.answer
         : asked.has(move);
       if (!wanted) return [];
       const answer = answerTo(asks, move, matchup) ?? (card && t('frameQuiz.answers.none'));
-      return answer ? [{ card, move, asks, changes: { answer, generated: { asks, answer } } }] : [];
+      if (!answer) return [];
+      const changes = { moveId: move.id, answer, generated: { asks, answer } };
+      return [{ card, asks, question, changes }];
     }),
   );
   await tx.updateMany(
@@ -128,16 +160,12 @@ export async function makeFrameQuiz(
   const firstPosition = await tx.nextPosition('quizCards', { quizId: quiz.id });
   await tx.createMany(
     'quizCards',
-    fresh.map(({ move, asks, changes }, at) => ({
+    fresh.map(({ question, changes }, at) => ({
       ...changes,
       gameId,
       quizId: quiz.id,
-      moveId: move.id,
       order: firstPosition + at,
-      question: t(`frameQuiz.questions.${asks}`, {
-        character,
-        move: move.name ? `${move.input} (${move.name})` : move.input,
-      }),
+      question,
     })),
   );
   return quiz;

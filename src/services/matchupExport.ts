@@ -1,20 +1,26 @@
 import { t } from 'i18next';
+import { frameText } from '../domain/frames/move';
 import { bulletList, heading, joinBlocks } from '../domain/markdown/writeMarkdown';
+import { withAside } from '../domain/withAside';
 import { listCharacters, type Character } from './characters';
 import type { Reader } from './database/reader';
 import { listMatchupNotes, type MatchupNote } from './matchups';
-import { isMove, labelOf, listStarredPunishes, type StarredPunish } from './punishStars';
-
-const withAside = (text: string, aside: string | number | null): string =>
-  aside ? `${text} (${aside})` : text;
+import {
+  isMove,
+  labelOf,
+  listStarredPunishes,
+  stillWorks,
+  type StarredPunish,
+} from './punishStars';
 
 function noteText({ body, tags }: MatchupNote): string {
   return `${body}\n${tags.map((tag) => `#${tag}`).join(' ')}`.trim();
 }
 
 function punishText({ move, answer }: StarredPunish): string {
-  const blocked = withAside(move.input, move.onBlockText || move.onBlock);
-  return `${blocked} → ${withAside(labelOf(answer), isMove(answer) ? null : answer.inputs)}`;
+  const blocked = withAside(move.input, frameText(move, 'onBlock'));
+  const warning = stillWorks({ move, answer }) ? '' : t('punishes.tooSlow');
+  return `${blocked} → ${withAside(labelOf(answer), isMove(answer) ? warning : answer.inputs)}`;
 }
 
 /** A matchup's notes and starred punishes, under the character that each is for. */
