@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { addSample } from '../../dev/sample';
 import { launch, launchWithGame, open, tap, type } from '../support/phone';
 
@@ -24,6 +25,20 @@ it('logs two ranks, reads the chart by touch and by screen reader, and shows the
   expect(await screen.findByRole('button', { name: 'Garyu' })).toHaveTextContent(
     'KazuyaGaryu150+50',
   );
+});
+
+it('takes negative points, on a keypad that has a minus', async () => {
+  const { store } = await launchWithGame();
+  await open('Progress');
+  const points = await screen.findByLabelText('Points');
+  const signed = { ios: 'numbers-and-punctuation', android: 'numeric' };
+  expect(points).toHaveProp('keyboardType', signed[Platform.OS]);
+  expect(points).not.toHaveProp('inputMode');
+  await type('Rank', 'Beginner');
+  await type('Points', '-250');
+  await tap('Save');
+  await screen.findByText('History');
+  expect(await store.list('rankEntries')).toMatchObject([{ points: -250 }]);
 });
 
 it('adds a rival and keeps their score', async () => {

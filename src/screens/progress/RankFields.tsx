@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { DateField } from '../../components/DateField';
 import { Inline } from '../../components/Layout';
 import { TextField } from '../../components/TextField';
 import { space } from '../../styles/theme';
 import { CharacterField } from '../shared/CharacterField';
 import type { RankForm } from './useRankForm';
+
+/** Points can be negative, and an iPhone's number pad has no minus, in the app or in Safari. */
+const SIGNED_KEYPAD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 interface Props {
   gameId: string;
@@ -22,7 +26,7 @@ export function RankFields({ gameId, form, folded }: Props): ReactElement {
         <TextField
           grow
           mono
-          inputMode="numeric"
+          keyboardType={SIGNED_KEYPAD}
           label={t('progress.points')}
           {...form.field('points')}
         />
