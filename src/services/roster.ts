@@ -68,7 +68,8 @@ export async function renameCharacter(
   if (holder && holder.id !== id) throw new InvalidFields({ name: { key: 'roster.nameTaken' } });
   const { name } = await tx.update('characters', id, { name: typed });
 
-  if (await isMain(tx, old)) await tx.update('games', gameId, { mainCharacter: name }, FOLLOWING);
+  const main = (await tx.get('games', gameId))?.mainCharacter ?? null;
+  if (names(old, main)) await tx.update('games', gameId, { mainCharacter: name }, FOLLOWING);
   const ranks = await tx.list('rankEntries', { where: { gameId } });
   await tx.updateMany(
     'rankEntries',
@@ -78,28 +79,6 @@ export async function renameCharacter(
     FOLLOWING,
   );
   await renameInProfiles(tx, old, name);
-}
-
-async function isMain(tx: Transaction, character: Character): Promise<boolean> {
-  return names(character, (await tx.get('games', character.gameId))?.mainCharacter ?? null);
-}
-
-/**
- * Deletes a character, who then is no longer the game's main, and returns the work that undoes it.
- * Ranks and players keep the name, as history.
- */
-export async function deleteCharacter(
-  tx: Transaction,
-  character: Character,
-): Promise<(later: Transaction) => Promise<void>> {
-  const { id, gameId, name } = character;
-  const wasMain = await isMain(tx, character);
-  if (wasMain) await tx.update('games', gameId, { mainCharacter: null });
-  await tx.remove('characters', id);
-  return async (later) => {
-    await later.restore('characters', id);
-    if (wasMain) await later.update('games', gameId, { mainCharacter: name });
-  };
 }
 
 /**

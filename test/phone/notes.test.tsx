@@ -34,6 +34,31 @@ it('pastes a roster and writes a tagged note on one of it', async () => {
   expect(await screen.findByRole('button', { name: 'Paul, 1 note' })).toBeOnTheScreen();
 });
 
+it('offers a deleted main in no form, and makes them the main again once restored', async () => {
+  const { store, add, gameId, main } = await launchWithGame();
+  await add('characters', { gameId, name: 'Paul' });
+  await open('Matchups');
+  await tap('Kazuya, your main, 0 notes');
+  await tap('More');
+  await tap('Delete character');
+  await tap('Delete');
+
+  await tap('Paul, 0 notes');
+  await tap('Add note');
+  await type('Note', 'Duck');
+  await tap('Save');
+  await open('Tech');
+  await tap('Add tech');
+  await type('Name', 'Backdash');
+  await tap('Save');
+  await screen.findByRole('button', { name: 'Edit tech' });
+  expect(await store.list('characters')).toMatchObject([{ name: 'Paul' }]);
+
+  await act(() => store.write((tx) => tx.restore('characters', main.id)));
+  await open('Matchups');
+  expect(await screen.findByRole('button', { name: /^Kazuya, your main/ })).toBeOnTheScreen();
+});
+
 it('writes a page with no game at all, ticks its box and opens its link', async () => {
   const { store } = await launch();
   await startNotebook();

@@ -4,7 +4,6 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useWrite } from '../../context/actions';
 import { offerUndo } from '../../context/toasts';
 import type { Character } from '../../services/characters';
-import { deleteCharacter } from '../../services/roster';
 import { goBack } from '../navigate';
 
 interface Props {
@@ -12,14 +11,16 @@ interface Props {
   onClose: () => void;
 }
 
+/** The game, ranks and players keep the name, so a restored main is the main again. */
 export function DeleteCharacterSheet({ character, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
+  const undo = (): void => write((tx) => tx.restore('characters', character.id));
   const remove = (): void =>
-    write((tx) => deleteCharacter(tx, character), {
+    write((tx) => tx.remove('characters', character.id), {
       once: 'delete',
-      onDone: (undo) => {
-        offerUndo(t('common.deleted', { kind: character.name }), () => write(undo));
+      onDone: () => {
+        offerUndo(t('common.deleted', { kind: character.name }), undo);
         goBack();
       },
     });

@@ -4,6 +4,7 @@ import { TextField } from '../../components/TextField';
 import { useCharacters } from '../../context/games';
 import { useRecord } from '../../context/live';
 import { useForm } from '../../context/useForm';
+import { findCharacter } from '../../services/characters';
 import { saveMatchupNote, type MatchupNote, type MatchupNoteInput } from '../../services/matchups';
 import { CharacterField } from '../shared/CharacterField';
 import { FormSheet } from '../shared/FormSheet';
@@ -23,8 +24,9 @@ interface Props extends TaggedSheetProps<'matchupNotes', 'body'> {
 export function MatchupNoteSheet(props: Props): ReactElement {
   const { gameId, note, opponentId, myCharacterId, prefill, origin, onClose } = props;
   const { t } = useTranslation();
-  const main = useRecord('games', gameId)?.mainCharacter;
+  const game = useRecord('games', gameId);
   const roster = useCharacters(gameId);
+  const main = findCharacter(roster ?? [], game?.mainCharacter ?? null)?.name;
   const nameOf = (id?: string | null): string | undefined =>
     roster?.find((character) => character.id === id)?.name;
 

@@ -8,6 +8,7 @@ import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useWrite } from '../../context/actions';
+import { useMainCharacter } from '../../context/games';
 import { useFormat } from '../../context/useFormat';
 import { usePaged } from '../../context/usePaged';
 import { outcomeOf, scoreText, type RivalSet } from '../../domain/sets';
@@ -49,6 +50,7 @@ export function PlayerScreen({ game, player }: { game: Game; player: Profile }):
   const { t } = useTranslation();
   const write = useWrite();
   const mains = useMains(game.id, player);
+  const myMain = useMainCharacter(game);
   const [editing, setEditing] = useState(false);
   const { id: profileId, isRival } = player;
   const history = usePaged(['sets', profileId], ['rivalSets'], (db, limit) =>
@@ -64,7 +66,7 @@ export function PlayerScreen({ game, player }: { game: Game; player: Profile }):
     <>
       <Scoreboard
         player={player}
-        mine={{ character: game.mainCharacter }}
+        mine={{ character: myMain?.name }}
         theirs={{ character: player.mains.join(', ') }}
       >
         {isRival && <ResultButtons profileId={profileId} />}

@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useMainCharacter } from '../../context/games';
 import { useLive } from '../../context/live';
 import { showToast } from '../../context/toasts';
 import { usePaged } from '../../context/usePaged';
@@ -32,6 +33,7 @@ const ROOMY = 1100;
 function RankLog({ game, standings }: { game: Game; standings: Standings }): ReactElement {
   const { t } = useTranslation();
   const roomy = useWindowDimensions().width >= ROOMY;
+  const main = useMainCharacter(game);
   const [filter, setFilter] = useState<Ladder['character']>();
   const { latest, lastLogged } = standings;
   const isFiltered = ({ character }: RankEntry): boolean =>
@@ -52,7 +54,7 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
     <RankLogCard
       gameId={game.id}
       standings={standings}
-      character={(model ? model.character : game.mainCharacter) ?? ''}
+      character={(model ? model.character : main?.name) ?? ''}
       roomy={roomy}
       onSaved={onSaved}
     />

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/TextField';
+import { useCharacters } from '../../context/games';
 import { useRecord } from '../../context/live';
 import { useForm } from '../../context/useForm';
+import { findCharacter } from '../../services/characters';
 import { saveTech, type Tech, type TechInput } from '../../services/techs';
 import { CharacterField } from '../shared/CharacterField';
 import { FormSheet } from '../shared/FormSheet';
@@ -22,6 +24,7 @@ export function TechSheet(props: Props): ReactElement {
   const { gameId, tech, characterId, prefill, origin, onClose } = props;
   const { t } = useTranslation();
   const game = useRecord('games', gameId);
+  const main = findCharacter(useCharacters(gameId) ?? [], game?.mainCharacter ?? null);
   const character = useRecord('characters', tech ? tech.characterId : characterId);
 
   const start = tech ?? prefill;
@@ -29,7 +32,7 @@ export function TechSheet(props: Props): ReactElement {
     draftKey: `tech:${tech?.id ?? newDraftName(props)}`,
     initial: {
       name: start?.name ?? '',
-      character: character?.name ?? (tech ? '' : (game?.mainCharacter ?? '')),
+      character: character?.name ?? (tech ? '' : (main?.name ?? '')),
       inputs: start?.inputs ?? '',
       description: start?.description ?? '',
       tags: start?.tags?.join(', ') ?? '',
