@@ -25,6 +25,12 @@ it('lists the notes, timestamps and tech that mention a move, and no namesake’
   expect(await findMentions(store, await store.list('moveRows'))).toHaveLength(5);
 });
 
+it('reads a tech for any character as the main’s, as its chips do', async () => {
+  const { store, add, Kazuya } = await storeWithFrames();
+  const { id } = await add('techs', { name: 'Whiff punish', inputs: 'df+2' });
+  expect(await findMentions(store, [Kazuya.moves['df+2']])).toMatchObject([{ id }]);
+});
+
 it('counts bare digits only in backticks', async () => {
   const { store, add, Paul } = await storeWithFrames();
   await add('matchupNotes', { opponentCharacterId: Paul.id, body: 'lost 1,2 rounds' });

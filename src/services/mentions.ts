@@ -47,6 +47,7 @@ function needlesOf({ input, name }: Mentioned): string[] {
 async function readNotes(
   db: Reader,
   entries: readonly Entry[],
+  mainId: string | null,
 ): Promise<{ entry: Entry; text: string; ids: (string | null | undefined)[] }[]> {
   const replayIds = entries.flatMap((entry) => recordOf<'replayNotes'>(entry).replayId ?? []);
   const replays = await db.list('replays', { where: { id: [...new Set(replayIds)] } });
@@ -55,7 +56,7 @@ async function readNotes(
     if (entry.type === 'techs') {
       const { name, inputs, description, characterId } = recordOf<'techs'>(entry);
       const text = [name, inputs, description].filter(Boolean).join(' · ');
-      return { entry, text, ids: [characterId] };
+      return { entry, text, ids: [characterId ?? mainId] };
     }
     const note = recordOf<'matchupNotes' | 'replayNotes'>(entry);
     const match = 'replayId' in note ? replayOf.get(note.replayId) : note;
@@ -98,7 +99,7 @@ export async function findMentions(
   const found: ({ entry: Entry } & Pick<Mention, 'moveIds' | 'excerpt'>)[] = [];
 
   await sift(db, gameId, moves, async (entries) => {
-    for (const { entry, text, ids } of await readNotes(db, entries)) {
+    for (const { entry, text, ids } of await readNotes(db, entries, cast.mainId)) {
       const subjects = subjectsOf(text, ids, cast);
       if (!subjects.some(({ id }) => owners.has(id))) continue;
       const missing = subjects.map(({ id }) => id).filter((id) => !indexes.has(id));

@@ -40,3 +40,32 @@ it('reads the frames once for a thousand notes, whose chips open the move', asyn
   expect(await screen.findByText('Hopkick')).toBeOnTheScreen();
   expect(await screen.findByText('Show more')).toBeOnTheScreen();
 });
+
+it('reads a profile’s notes as about their mains, and a punish as my main’s', async () => {
+  const { add, gameId } = await launchWithFrames();
+  const { id } = await add('playerProfiles', {
+    gameId,
+    handle: 'Rook',
+    mains: ['Jin', 'Paul'],
+    notes: 'Loves uf+4. Punish it with df+2',
+  });
+  await open('Players', { id });
+  expect(await screen.findByRole('link', { name: /^uf\+4 .*\(Paul\)$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: /^df\+2 .*\(Kazuya\)$/ })).toBeOnTheScreen();
+});
+
+it('reads a replay note in a brief as about the character of that replay', async () => {
+  const { add, gameId, Jin } = await launchWithFrames();
+  const player = await add('playerProfiles', { gameId, handle: 'Rook', mains: ['Paul', 'Jin'] });
+  const replay = await add('replays', {
+    gameId,
+    title: 'Pools',
+    source: 'localFile',
+    uri: 'set.mp4',
+    players: ['Rook'],
+    opponentCharacterId: Jin.id,
+  });
+  await add('replayNotes', { gameId, replayId: replay.id, timeSec: 5, body: 'Duck `1,2`' });
+  await open('Brief', { profileId: player.id });
+  expect(await screen.findByRole('link', { name: /^1,2 −4 .*\(Jin\)$/ })).toBeOnTheScreen();
+});

@@ -30,15 +30,16 @@ export function castOf(roster: readonly { id: string; name: string }[], mainId?:
 }
 
 /**
- * Whose moves a note's inputs may be, likeliest first: the characters on its record (the opponent,
- * then the player's own or else their main), then any that its text names.
+ * Whose moves a note's inputs may be, likeliest first: the opponent's, the player's, then those of
+ * anyone that its text names. `characterIds` holds the opponent, the player's character (null for
+ * their main) and any others that the opponent plays.
  */
 export function subjectsOf(
   text: string,
   characterIds: readonly (string | null | undefined)[],
   { fighters, mainId }: Cast,
 ): Subject[] {
-  const [firstId, secondId] = characterIds;
+  const [firstId, secondId, ...otherIds] = characterIds;
   const myId = secondId ?? (firstId && characterIds.length > 1 ? mainId : null);
   // Longer names come first and are struck out, so that `Devil Jin` does not name Jin.
   let rest = spaced(text);
@@ -47,7 +48,7 @@ export function subjectsOf(
     if (found) rest = rest.replaceAll(words, ' | ');
     return found;
   });
-  const ids = new Set([firstId, myId, ...characterIds, ...named.map(({ id }) => id)]);
+  const ids = new Set([firstId, ...otherIds, myId, ...named.map(({ id }) => id)]);
   return [...ids].flatMap((id) => {
     const fighter = fighters.find((each) => each.id === id);
     return fighter ? [{ ...fighter, mine: id === myId }] : [];

@@ -6,6 +6,7 @@ import { RowIcon, type IconName } from '../../components/Icon';
 import { Column, Inline } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useRecord } from '../../context/live';
 import { tagLabel } from '../../domain/quickTags';
 import { formatTimecode } from '../../domain/timecode';
 import type { Profile } from '../../services/players';
@@ -59,12 +60,18 @@ interface ReplayNoteProps {
 export function ReplayNoteLine({ match, note, tagged }: ReplayNoteProps): ReactElement {
   const { t } = useTranslation();
   const { replayId, replayTitle: title, timeSec } = note;
+  // Either player may have used another character in the replay.
+  const replay = useRecord('replays', replayId);
+  const played = replay && {
+    theirId: replay.opponentCharacterId ?? match.theirId,
+    myId: replay.myCharacterId ?? match.myId,
+  };
   const body = note.body.trim();
   const time = formatTimecode(timeSec);
   const tags = note.tags.map((tag) => `#${tagLabel(tag, t)}`).join(' ');
   return (
     <NoteLine
-      match={match}
+      match={{ gameId: match.gameId, ...played }}
       icon="film-outline"
       tone="purple"
       text={body || title}

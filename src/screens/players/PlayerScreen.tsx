@@ -49,7 +49,7 @@ function SetRow({ set, onPress }: { set: RivalSet; onPress: () => void }): React
 export function PlayerScreen({ game, player }: { game: Game; player: Profile }): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
-  const mains = useMains(game.id, player);
+  const [firstId, ...otherIds] = useMains(game.id, player).map(({ id }) => id);
   const myMain = useMainCharacter(game);
   const [editing, setEditing] = useState(false);
   const { id: profileId, isRival } = player;
@@ -92,7 +92,7 @@ export function PlayerScreen({ game, player }: { game: Game; player: Profile }):
             <LiveText
               text={player.notes}
               gameId={game.id}
-              characterIds={mains.map(({ id }) => id)}
+              characterIds={[firstId, null, ...otherIds]}
             />
           </Card>
         </>
