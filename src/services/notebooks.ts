@@ -1,4 +1,4 @@
-import { outlineOf, splitIntoPages } from '../domain/markdown/formats';
+import { outlineOf, splitIntoPages } from '../domain/markdown/pages';
 import { heading, joinBlocks } from '../domain/markdown/writeMarkdown';
 import type { Saved } from '../domain/records';
 import { PAGE_LIMIT } from '../domain/records/notes';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { FORMATS, outlineOf, splitIntoPages } from './formats';
+import { FORMATS } from './formats';
+import { outlineOf, splitIntoPages } from './pages';
 import { readMarkdown, toggleBox } from './readMarkdown';
 import { bulletList } from './writeMarkdown';
 

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ChipChoice, type Option } from '../../components/Chip';
+import { ChipChoice } from '../../components/Chip';
 import { Page } from '../../components/Page';
-import { Sheet } from '../../components/Sheet';
 import { TwoColumns } from '../../components/TwoColumns';
 import { useCharacters, useMainCharacter } from '../../context/games';
-import type { Character } from '../../services/characters';
 import type { Game } from '../../services/games';
 import type { Profile } from '../../services/players';
 import { useIsWide } from '../../styles/useTheme';
 import { FocusCard } from '../focus/FocusCard';
+import { CharacterPicker } from '../frames/CharacterPicker';
 import { StarredPunishes } from '../moves/StarredPunishes';
 import { go } from '../navigate';
 import { Scoreboard, type Fighter } from '../players/Scoreboard';
@@ -21,8 +20,6 @@ import { Habits, MatchupNotes, ReplayLessons } from './BriefNotes';
 import { MatchupQuiz } from './MatchupQuiz';
 
 type Side = 'mine' | 'theirs';
-
-const optionOf = ({ id, name }: Character): Option<string> => ({ value: id, label: name });
 
 interface Props {
   game: Game;
@@ -47,10 +44,7 @@ export function Brief({ game, player, characterId }: Props): ReactElement {
     mine: roster.find(({ id }) => id === picked.mine) ?? myMain,
     theirs: roster.find(({ id }) => id === picked.theirs) ?? mains[0],
   };
-  const pick = (side: Side, id: string): void => {
-    setPicked({ ...picked, [side]: id });
-    setPicking(null);
-  };
+  const pick = (side: Side, id: string): void => setPicked({ ...picked, [side]: id });
   const fighter = (side: Side): Fighter => ({
     character: sides[side]?.name,
     onPick: roster.length > 0 ? () => setPicking(side) : undefined,
@@ -64,7 +58,7 @@ export function Brief({ game, player, characterId }: Props): ReactElement {
       <Scoreboard player={player} mine={fighter('mine')} theirs={fighter('theirs')} />
       {mains.length > 1 && (
         <ChipChoice
-          options={mains.map(optionOf)}
+          options={mains.map(({ id, name }) => ({ value: id, label: name }))}
           value={theirId ?? ''}
           onChange={(id) => pick('theirs', id)}
         />
@@ -79,7 +73,7 @@ export function Brief({ game, player, characterId }: Props): ReactElement {
   );
   const reminders = (
     <>
-      {theirId && <MatchupNotes match={match} />}
+      {theirId && <MatchupNotes match={match} opponentId={theirId} />}
       <ReplayLessons match={match} />
       <FocusCard brief game={game} />
       {!wide && logButton}
@@ -95,17 +89,13 @@ export function Brief({ game, player, characterId }: Props): ReactElement {
         <TwoColumns first={essentials} second={reminders} />
       </Page>
       {picking && (
-        <Sheet
+        <CharacterPicker
           title={t(picking === 'mine' ? 'common.myCharacter' : 'brief.theirCharacter')}
+          cast={roster}
+          chosenId={sides[picking]?.id}
+          onPick={({ id }) => pick(picking, id)}
           onClose={() => setPicking(null)}
-        >
-          <ChipChoice
-            wrap
-            options={roster.map(optionOf)}
-            value={sides[picking]?.id ?? ''}
-            onChange={(id) => pick(picking, id)}
-          />
-        </Sheet>
+        />
       )}
       {logging && (
         <SetSheet

@@ -5,6 +5,7 @@ import { Column } from '../../components/Layout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { usePaged, type Paged } from '../../context/usePaged';
 import { habitsIn } from '../../domain/scouting';
+import { listMatchupNotes } from '../../services/matchups';
 import { scoutedNotes, type NoteKind, type ScoutedNote } from '../../services/scouting';
 import { space } from '../../styles/theme';
 import { ShowMore } from '../players/ShowMore';
@@ -71,14 +72,18 @@ export function ReplayLessons({ match }: { match: Match }): ReactElement {
 }
 
 /** The newest notes on their character, written for mine or for no one in particular. */
-export function MatchupNotes({ match }: { match: Match }): ReactElement {
+export function MatchupNotes({
+  match,
+  opponentId,
+}: {
+  match: Match;
+  opponentId: string;
+}): ReactElement {
   const { t } = useTranslation();
-  const { theirId, myId } = match;
-  const where = { opponentCharacterId: theirId, myCharacterId: myId && [myId, null] };
   const { items, more } = usePaged(
-    ['briefNotes', where],
+    ['briefNotes', opponentId, match.myId],
     ['matchupNotes'],
-    (db, limit) => db.list('matchupNotes', { where, descending: true, limit }),
+    (db, limit) => listMatchupNotes(db, opponentId, { myCharacterId: match.myId, limit }),
     5,
   );
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { useList } from '../../context/live';
+import { useFrameQuiz } from '../moves/useFrameQuiz';
 import { openRecord } from '../shared/openRecord';
 
 /** The quiz made from this opponent's frames, if there is one. */
@@ -14,8 +14,7 @@ export function MatchupQuiz({
   opponentId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const [quiz] =
-    useList('quizzes', { where: { gameId, opponentCharacterId: opponentId }, limit: 1 }) ?? [];
+  const quiz = useFrameQuiz(gameId, opponentId);
   if (!quiz) return null;
   return (
     <RowCard>

@@ -81,9 +81,10 @@ export function CharacterFrames({ game, character, cast }: Props): ReactElement 
       )}
       {sheet === 'picker' && (
         <CharacterPicker
+          title={t('frames.chooseCharacter')}
           cast={cast}
-          openId={character.id}
-          onPick={(id) => navigation.dispatch(CommonActions.setParams({ id }))}
+          chosenId={character.id}
+          onPick={({ id }) => navigation.dispatch(CommonActions.setParams({ id }))}
           onClose={close}
         />
       )}

@@ -1,27 +1,44 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ChipChoice } from '../../components/Chip';
+import { Chip, ChipRow } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
 import type { Character } from '../../services/characters';
 
-interface Props {
+interface ChipsProps {
   cast: readonly Character[];
-  openId: string;
-  onPick: (id: string) => void;
-  onClose: () => void;
+  chosenId?: string;
+  onPick: (character: Character) => void;
 }
 
 /** The whole cast at a glance, as on a select screen. */
-export function CharacterPicker({ cast, openId, onPick, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+export function CharacterChips({ cast, chosenId, onPick }: ChipsProps): ReactElement {
   return (
-    <Sheet title={t('frames.chooseCharacter')} onClose={onClose}>
-      <ChipChoice
-        wrap
-        options={cast.map(({ id, name }) => ({ value: id, label: name }))}
-        value={openId}
-        onChange={(id) => {
-          onPick(id);
+    <ChipRow wrap>
+      {cast.map((character) => (
+        <Chip
+          key={character.id}
+          role="radio"
+          label={character.name}
+          selected={character.id === chosenId}
+          onPress={() => onPick(character)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+interface Props extends ChipsProps {
+  title: string;
+  onClose: () => void;
+}
+
+/** The cast in a sheet, which a pick closes. */
+export function CharacterPicker({ title, onPick, onClose, ...chips }: Props): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <CharacterChips
+        {...chips}
+        onPick={(character) => {
+          onPick(character);
           onClose();
         }}
       />

@@ -5,11 +5,12 @@ import { ChipChoice } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useWrite } from '../../context/actions';
-import { useList, useLive, useRecord } from '../../context/live';
+import { useList, useRecord } from '../../context/live';
 import { askable, SHORT_QUIZ_MOVES } from '../../domain/frameQuiz';
-import { findFrameQuiz, makeFrameQuiz, type QuizLength } from '../../services/frameQuiz';
+import { makeFrameQuiz, type QuizLength } from '../../services/frameQuiz';
 import type { Game } from '../../services/games';
 import { openRecord } from '../shared/openRecord';
+import { useFrameQuiz } from './useFrameQuiz';
 
 const LENGTHS = ['short', 'full'] as const;
 
@@ -25,9 +26,7 @@ export function FrameQuizButton({ game, opponentId }: Props): ReactElement | nul
   const [length, setLength] = useState<QuizLength | null>(null);
   const opponent = useRecord('characters', opponentId);
   const count = askable(useList('moveRows', { where: { characterId: opponentId } }) ?? []).length;
-  const quiz = useLive(['frameQuiz', opponentId], ['quizzes'], (db) =>
-    findFrameQuiz(db, game.id, opponentId),
-  );
+  const quiz = useFrameQuiz(game.id, opponentId);
   if (!opponent || quiz === undefined || count === 0) return null;
 
   const label = t(quiz ? 'frameQuiz.update' : 'frameQuiz.make');

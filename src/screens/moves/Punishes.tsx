@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useList, useLive } from '../../context/live';
 import type { Move } from '../../domain/frames/move';
 import type { Game } from '../../services/games';
 import { listStarredPunishes, servesCharacter, STAR_TOPICS } from '../../services/punishStars';
+import { CharacterChips, CharacterPicker } from '../frames/CharacterPicker';
 import { PunishList } from './PunishList';
 import { usePunisher } from './usePunisher';
 
@@ -30,22 +30,6 @@ export function Punishes({ game, move, onEdit }: Props): ReactElement {
   const where = { moveId: move.id };
   const stars = useLive(['stars', where], STAR_TOPICS, (db) => listStarredPunishes(db, where));
 
-  const choices = (
-    <ChipRow wrap>
-      {roster?.map((each) => (
-        <Chip
-          key={each.id}
-          role="radio"
-          label={each.name}
-          selected={each === character}
-          onPress={() => {
-            setChoosing(false);
-            choose(each);
-          }}
-        />
-      ))}
-    </ChipRow>
-  );
   return (
     <>
       <SectionHeader title={t('punishes.title')}>
@@ -61,7 +45,7 @@ export function Punishes({ game, move, onEdit }: Props): ReactElement {
       {roster && !character && (
         <>
           <Text tone="muted">{t('punishes.whoDoYouPlay')}</Text>
-          {choices}
+          <CharacterChips cast={roster} onPick={choose} />
         </>
       )}
       {character && mine && stars && (
@@ -75,10 +59,14 @@ export function Punishes({ game, move, onEdit }: Props): ReactElement {
           onEdit={onEdit}
         />
       )}
-      {choosing && (
-        <Sheet title={t('punishes.whoDoYouPlay')} onClose={() => setChoosing(false)}>
-          {choices}
-        </Sheet>
+      {roster && choosing && (
+        <CharacterPicker
+          title={t('punishes.whoDoYouPlay')}
+          cast={roster}
+          chosenId={character?.id}
+          onPick={choose}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

@@ -19,17 +19,14 @@ export function useStarring(
   return (answer) => {
     const ids = stars.flatMap((star) => (star.answer.id === answer.id ? star.starIds : []));
     const once = `star:${answer.id}`;
-    const change = (how: 'remove' | 'restore', options?: Parameters<typeof write>[1]): void =>
-      write(async (tx) => {
-        for (const id of ids) await tx[how]('punishStars', id);
-      }, options);
+    const undo = (): void => write((tx) => tx.restoreMany('punishStars', ids));
     const announce = (): void =>
-      offerUndo(t('punishes.unstarred', { answer: labelOf(answer) }), () => change('restore'));
+      offerUndo(t('punishes.unstarred', { answer: labelOf(answer) }), undo);
     return {
       starred: ids.length > 0,
       onToggle: () =>
         ids.length > 0
-          ? change('remove', { once, onDone: announce })
+          ? write((tx) => tx.removeMany('punishStars', ids), { once, onDone: announce })
           : write((tx) => addStar(tx, move, answer, myCharacterId), { once }),
     };
   };

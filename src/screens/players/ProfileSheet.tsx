@@ -16,6 +16,8 @@ import { FormSheet } from '../shared/FormSheet';
 /** A wide screen wraps the chips, where a whole roster would bury the rest of the form. */
 const MOST_WRAPPED_CHIPS = 12;
 
+const TOTAL = { grow: true, mono: true, inputMode: 'numeric', placeholder: '0' } as const;
+
 interface Props {
   gameId: string;
   profile?: Profile;
@@ -85,22 +87,8 @@ export function ProfileSheet({ gameId, profile, onClose }: Props): ReactElement 
       </Column>
       {(form.values.isRival || !!wins.error || !!losses.error) && (
         <Inline gap={space.gap}>
-          <TextField
-            grow
-            mono
-            inputMode="numeric"
-            placeholder="0"
-            label={t('players.startingWins')}
-            {...wins}
-          />
-          <TextField
-            grow
-            mono
-            inputMode="numeric"
-            placeholder="0"
-            label={t('players.startingLosses')}
-            {...losses}
-          />
+          <TextField {...TOTAL} label={t('players.startingWins')} {...wins} />
+          <TextField {...TOTAL} label={t('players.startingLosses')} {...losses} />
         </Inline>
       )}
     </FormSheet>
