@@ -1,14 +1,5 @@
-import {
-  button,
-  dialog,
-  download,
-  expect,
-  field,
-  openWithGame,
-  seed,
-  shown,
-  test,
-} from '../support/browser';
+import { button, dialog, expect, field, openWithGame, seed, shown, test } from '../support/browser';
+import { choose, compose, exportMarkdown } from '../support/notes';
 
 const notes = (page) => page.getByRole('article');
 const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -19,11 +10,6 @@ async function withPaul(page) {
   const paul = await add('characters', { gameId, name: 'Paul' });
   const note = (fields) => add('matchupNotes', { gameId, opponentCharacterId: paul.id, ...fields });
   return { ...app, paul, note };
-}
-
-async function choose(page, action) {
-  await button(page, 'More').click();
-  await button(page, action).click();
 }
 
 test('a pasted roster fills the grid, which counts each note', async ({ page }) => {
@@ -74,21 +60,16 @@ test('notes are filtered by tag and by my character', async ({ page }) => {
   await expect(notes(page)).toHaveText([/Newest/, /For anyone/]);
 });
 
-test('Enter that confirms a Japanese word submits nothing', async ({ page, context }) => {
+test('Enter that confirms a Japanese word submits nothing', async ({ page }) => {
   await withPaul(page);
   await button(page, 'Paul, 0 notes').click();
   await button(page, 'Add note').click();
-  const keyboard = await context.newCDPSession(page);
   for (const [label, word] of [
     ['Note', '対空を意識する'],
     ['Tags', '対空'],
   ]) {
     await field(page, label).focus();
-    await keyboard.send('Input.imeSetComposition', {
-      text: word,
-      selectionStart: word.length,
-      selectionEnd: word.length,
-    });
+    const keyboard = await compose(page, word);
     await keyboard.send('Input.dispatchKeyEvent', {
       type: 'rawKeyDown',
       key: 'Enter',
@@ -172,8 +153,7 @@ test('a matchup is exported as Markdown, with its punishes', async ({ page }) =>
     answerId: answer.id,
   });
   await button(page, 'Paul, 1 note').click();
-  await button(page, 'More').click();
-  expect((await download(page, 'Export as Markdown')).split('\n\n')).toEqual([
+  expect((await exportMarkdown(page)).split('\n\n')).toEqual([
     '# Paul matchup (Tekken 8)',
     '## My notes',
     '- Watch for 4\\~3  \n  at the wall  \n  \\#oki',

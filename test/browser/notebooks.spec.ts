@@ -1,7 +1,6 @@
 import {
   button,
   DESKTOP,
-  download,
   expect,
   field,
   openWithGame,
@@ -9,6 +8,7 @@ import {
   shown,
   test,
 } from '../support/browser';
+import { choose, compose, exportMarkdown } from '../support/notes';
 
 const editor = (page) => field(page, 'Page text');
 const stored = (page) =>
@@ -65,15 +65,10 @@ test('a page is saved as it is typed, and the caret stays put', async ({ page })
   await stored(page).toEqual(['## Wall game\n**Block** lows']);
 });
 
-test('a save does not interrupt a Japanese word being composed', async ({ page, context }) => {
+test('a save does not interrupt a Japanese word being composed', async ({ page }) => {
   await openPages(page, '');
   await expect(editor(page)).toBeFocused();
-  const keyboard = await context.newCDPSession(page);
-  await keyboard.send('Input.imeSetComposition', {
-    text: 'たいくう',
-    selectionStart: 4,
-    selectionEnd: 4,
-  });
+  const keyboard = await compose(page, 'たいくう');
   await stored(page).toEqual(['たいくう']);
   await expect(shown(page, 'Saved')).toBeVisible();
   await keyboard.send('Input.insertText', { text: '対空' });
@@ -127,12 +122,10 @@ test('pages are reordered, deleted, brought back and exported', async ({ page })
   await stored(page).toEqual(['Two', 'One']);
   await expect(shown(page, '2 of 2')).toBeVisible();
 
-  await button(page, 'More').last().click();
-  await button(page, 'Delete page').click();
+  await choose(page, 'Delete page');
   await expect(shown(page, '1 of 1')).toBeVisible();
   await button(page, 'Undo').click();
   await stored(page).toEqual(['Two', 'One']);
 
-  await button(page, 'More').first().click();
-  expect(await download(page, 'Export as Markdown')).toBe('# Lab notes\n\nTwo\n\n---\n\nOne\n');
+  expect(await exportMarkdown(page)).toBe('# Lab notes\n\nTwo\n\n---\n\nOne\n');
 });
