@@ -36,6 +36,13 @@ it('creates the characters that the roster lacks, and meets those that it has', 
   expect(await find('1')).toMatchObject({ characterId: known.id });
 });
 
+it('makes no second character of a stray dot, and keeps the dots of a name', async () => {
+  const { store, add, run } = await workspace();
+  await add('characters', { name: 'Kazuya' });
+  await run(sheet('Kazuya.,1,,10,1,8,', 'A.K.I.,5LP,,5,-1,4,', 'AKI,5LK,,4,-2,3,'));
+  expect(await store.list('characters')).toMatchObject([{ name: 'A.K.I.' }, { name: 'Kazuya' }]);
+});
+
 it('changes nothing when a file comes again, though its inputs repeat', async () => {
   const { store, game, run, moves } = await workspace();
   const file = () =>
