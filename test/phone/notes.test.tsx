@@ -34,7 +34,7 @@ it('pastes a roster and writes a tagged note on one of it', async () => {
   expect(await screen.findByRole('button', { name: 'Paul, 1 note' })).toBeOnTheScreen();
 });
 
-it('offers a deleted main in no form, and makes them the main again once restored', async () => {
+it('starts no note or tech with a deleted main, and makes them the main again once restored', async () => {
   const { store, add, gameId, main } = await launchWithGame();
   await add('characters', { gameId, name: 'Paul' });
   await open('Matchups');

@@ -30,16 +30,22 @@ import { StepSummary } from './StepSummary';
 /** From this width the form sits beside the chart. */
 const ROOMY = 1100;
 
-function RankLog({ game, standings }: { game: Game; standings: Standings }): ReactElement {
+interface LogProps {
+  gameId: string;
+  standings: Standings;
+  /** The character that the first entry starts with. */
+  main?: string;
+}
+
+function RankLog({ gameId, standings, main }: LogProps): ReactElement {
   const { t } = useTranslation();
   const roomy = useWindowDimensions().width >= ROOMY;
-  const main = useMainCharacter(game);
   const [filter, setFilter] = useState<Ladder['character']>();
   const { latest, lastLogged } = standings;
   const isFiltered = ({ character }: RankEntry): boolean =>
     filter !== undefined && fold(character ?? '') === fold(filter ?? '');
   const filtered = latest.find(isFiltered);
-  const ladder = { gameId: game.id, character: filtered?.character };
+  const ladder = { gameId, character: filtered?.character };
   const history = usePaged(['rankHistory', ladder], ['rankEntries'], async (db, limit) =>
     (await listSteps(db, ladder, { limit })).reverse(),
   );
@@ -52,9 +58,9 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
   };
   const form = (
     <RankLogCard
-      gameId={game.id}
+      gameId={gameId}
       standings={standings}
-      character={(model ? model.character : main?.name) ?? ''}
+      character={(model ? model.character : main) ?? ''}
       roomy={roomy}
       onSaved={onSaved}
     />
@@ -110,12 +116,13 @@ function RankLog({ game, standings }: { game: Game; standings: Standings }): Rea
 
 function GameProgress({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
+  const main = useMainCharacter(game);
   const standings = useLive(['standings', game.id], ['rankEntries'], (db) =>
     standingsOf(db, game.id),
   );
   return (
     <Screen title={t('sections.Progress')}>
-      {standings && <RankLog game={game} standings={standings} />}
+      {standings && <RankLog gameId={game.id} standings={standings} main={main?.name} />}
     </Screen>
   );
 }
