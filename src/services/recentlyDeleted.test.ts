@@ -1,6 +1,7 @@
 import { openTestStore, sqliteDriver } from '../../test/support/database';
 import { createEveryRecord } from '../../test/support/everyRecord';
 import { RECORD_TYPES } from '../domain/records';
+import { runKey, startPlan } from './plans';
 import { eraseExpired, eraseForever, listDeletions, restoreDeletion } from './recentlyDeleted';
 
 const DAY = 86_400_000;
@@ -49,6 +50,16 @@ it('erases a game down to its tombstones, leaving no words in the file', async (
     })),
   );
   expect(driver.db.serialize().toString()).not.toMatch(/wall game|electric|tekken|half typed/i);
+});
+
+it('keeps a deleted plan’s timer, which names its drills, only until the plan is erased', async () => {
+  const { store, made, remove } = await workspace();
+  const { id } = made.plans;
+  await store.write((tx) => startPlan(tx, id, 0));
+  await remove('plans');
+  expect(await store.local(runKey(id))).toMatchObject({ steps: [{ name: made.drills.name }] });
+  await store.write((tx) => eraseForever(tx, [id]));
+  expect(await store.local(runKey(id))).toBeNull();
 });
 
 it('erases nothing of a record that has been restored meanwhile', async () => {

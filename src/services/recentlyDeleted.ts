@@ -8,6 +8,7 @@ import type { Reader } from './database/reader';
 import { settleAfter } from './database/settle';
 import { isUnsettled } from './database/settle/unsettled';
 import type { Transaction } from './database/transaction';
+import { runKey } from './plans';
 
 export const DAYS_KEPT = 30;
 const KEPT_MS = DAYS_KEPT * millisecondsInDay;
@@ -91,8 +92,8 @@ interface Root {
 }
 
 /**
- * Erases the content of deleted records and their descendants, with their drafts, and returns
- * their ids. The tombstones stay, stamped as housekeeping, so that it reaches other devices.
+ * Erases the content of deleted records and their descendants, with their drafts and timers, and
+ * returns their ids. The tombstones stay, stamped as housekeeping, so it reaches other devices.
  */
 async function erase(tx: Transaction, roots: readonly Root[]): Promise<string[]> {
   if (roots.length === 0) return [];
@@ -112,8 +113,9 @@ async function erase(tx: Transaction, roots: readonly Root[]): Promise<string[]>
   const ids = doomed.map(({ id }) => id);
   const among = [JSON.stringify(ids)];
   await tx.sql(
-    `DELETE FROM local_values WHERE key LIKE 'draft:%' AND substr(key, -36) ${AMONG}`,
-    among,
+    `DELETE FROM local_values
+     WHERE (key LIKE 'draft:%' OR key LIKE ?) AND substr(key, -36) ${AMONG}`,
+    [runKey('%'), ...among],
   );
   const twins = await erase(tx, await tx.sql<Root>(TWINS, among));
   // Whatever was spared moves under a stand-in.
