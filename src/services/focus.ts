@@ -1,6 +1,5 @@
 import type { Fields, NewFields, Saved } from '../domain/records';
 import { InvalidFields, Refusal } from '../domain/refusal';
-import { AMONG } from './database/among';
 import type { Query } from './database/query';
 import type { Reader } from './database/reader';
 import type { Transaction } from './database/transaction';
@@ -16,11 +15,9 @@ type Subject = Pick<NewFields<'focusItems'>, 'refType' | 'refId' | 'text'>;
 
 export async function listFocus(db: Reader, query: Query<'focusItems'>): Promise<NamedFocusItem[]> {
   const items = await db.list('focusItems', query);
-  const targets = await db.entries(`id ${AMONG}`, [
-    JSON.stringify(items.map((item) => item.refId)),
-  ]);
+  const targets = await db.entriesById(items.flatMap(({ refId }) => refId ?? []));
   return items.map((item) => {
-    const target = targets.find(({ id }) => id === item.refId);
+    const target = targets.get(item.refId ?? '');
     const refName = String(target?.fields?.name ?? item.refName);
     return { ...item, refName, linked: target?.deleted === false };
   });

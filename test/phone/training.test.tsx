@@ -16,6 +16,7 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 afterEach(() => jest.restoreAllMocks());
 
+const stopAtNoon = () => jest.spyOn(Date, 'now').mockReturnValue(new Date().setHours(12));
 const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 it('fills a Focus slot, reorders by screen reader and marks an item done', async () => {
@@ -37,8 +38,19 @@ it('fills a Focus slot, reorders by screen reader and marks an item done', async
   await see('1 of 5');
 });
 
+it('names a Focus item’s matchup unless its goal starts with that very name', async () => {
+  const { add, gameId } = await launchWithGame();
+  const { id: refId } = await add('characters', { gameId, name: 'Ed' });
+  for (const text of ['Edge him out', 'Ed’s flicker is a high']) {
+    await add('focusItems', { gameId, refType: 'matchup', refId, text });
+  }
+  await see('Ed: Edge him out');
+  await see('Ed’s flicker is a high');
+});
+
 it('adds a drill and counts reps', async () => {
   await launchWithGame();
+  stopAtNoon();
   await open('Training', { part: 'drills' });
   await tap('Add drill');
   await type('Name', 'Electrics');
@@ -82,7 +94,7 @@ it('runs a plan by the clock through a locked phone, with sound and vibration', 
 
 it('makes a quiz, runs it and reviews the missed card', async () => {
   const { store } = await launchWithGame();
-  jest.spyOn(Date, 'now').mockReturnValue(new Date().setHours(12));
+  stopAtNoon();
   await open('Training', { part: 'quizzes' });
   await tap('Add quiz');
   await type('Title', 'Punishes');

@@ -37,11 +37,15 @@ export function useDoneFocus(gameId: string): Paged<NamedFocusItem> {
   );
 }
 
+/** "Edge him out" does not start with Ed. Japanese and Chinese put no space after a name. */
+const startsWithName = (text: string, name: string): boolean =>
+  text.startsWith(name) && !/[a-z]/.test(text.charAt(name.length));
+
 /** An item in one line. A goal that already starts with its link's name does not repeat it. */
 export function focusLabel({ refType, refName: name, text }: FocusItem): string {
-  if (text) return fold(text).startsWith(fold(name)) ? text : t('focus.namedGoal', { name, text });
-  if (!name) return t(`focus.kinds.${refType}`);
-  return refType === 'matchup' ? t('focus.versus', { name }) : name;
+  if (!name) return text ?? t(`focus.kinds.${refType}`);
+  if (!text) return refType === 'matchup' ? t('focus.versus', { name }) : name;
+  return startsWithName(fold(text), fold(name)) ? text : t('focus.namedGoal', { name, text });
 }
 
 /** Marks an active item done, with Undo, or reopens a done one. */
