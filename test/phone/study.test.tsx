@@ -28,6 +28,12 @@ jest.mock('../../src/screens/shared/LiveText', () => {
 
 beforeEach(closePlayer);
 
+const YOUTUBE_LINK = 'https://youtu.be/aB3dE6gH9jK';
+const CUED = { type: 'status', state: 5, time: 0, duration: 218, rate: 1, rates: [1] };
+
+const post = (view, message) =>
+  fireEvent(view, 'message', { nativeEvent: { data: JSON.stringify(message) } });
+
 const picker = () =>
   Platform.OS === 'android' ? jest.spyOn(File, 'pickFileAsync') : getDocumentAsync;
 
@@ -39,13 +45,14 @@ function pickerGives(name) {
   return file;
 }
 
-async function openReplay(uri) {
+async function openReplay(uri, fields) {
   const app = await launchWithGame();
   const replay = await app.add('replays', {
     gameId: app.gameId,
     title: 'Grand finals',
     source: 'link',
     uri,
+    ...fields,
   });
   await open('Replay', { id: replay.id });
   return { ...app, replay };
@@ -60,6 +67,13 @@ async function openPickedFile(options) {
   await tap('finals');
   await screen.findByLabelText('Next frame');
   return { ...app, file };
+}
+
+async function deleteForever() {
+  await open('Deleted');
+  await tap('Delete forever');
+  await screen.findByText('Delete forever?');
+  await tap('Delete forever');
 }
 
 async function playTo(seconds, clock) {
@@ -105,9 +119,30 @@ it('plays the media store’s copy, asks for a lost one, and frees an erased rep
   await tap('Delete');
   await act(() => files.sweep());
   expect(copy.exists).toBe(true);
-  await store.write((tx) => tx.sql('UPDATE records SET fields = NULL WHERE deleted'));
-  await act(() => files.sweep());
-  expect([copy.exists, original.exists]).toEqual([false, true]);
+  await deleteForever();
+  await waitFor(() => expect([copy.exists, original.exists]).toEqual([false, true]));
+});
+
+it('erases a half-added replay along with its game', async () => {
+  const { store, gameId } = await launchWithGame();
+  const drafts = () => store.sql(`SELECT key FROM local_values WHERE key LIKE 'draft:%'`);
+  await open('Study');
+  await type('Video link', YOUTUBE_LINK);
+  await tap('Add link');
+  await type('Title', 'Money match');
+  await tap('Close');
+  expect(await drafts()).toHaveLength(2);
+  await act(() => store.write((tx) => tx.remove('games', gameId)));
+  await deleteForever();
+  expect(await drafts()).toEqual([]);
+});
+
+it('leaves a finished replay at the start of its set', async () => {
+  const { store } = await openReplay(YOUTUBE_LINK, { startSec: 120, lastPositionSec: 200 });
+  const view = await screen.findByTestId('WebView');
+  post(view, { ...CUED, state: 1, time: 217 });
+  post(view, { ...CUED, state: 0, time: 218 });
+  expect(await store.list('replays')).toMatchObject([{ status: 'done', lastPositionSec: 120 }]);
 });
 
 it('explains refused file access, and links to settings', async () => {
@@ -121,15 +156,13 @@ it('explains refused file access, and links to settings', async () => {
 });
 
 it('drives YouTube in a WebView that sends the app’s origin', async () => {
-  await openReplay('https://youtu.be/aB3dE6gH9jK');
+  await openReplay(YOUTUBE_LINK);
   const view = await screen.findByTestId('WebView');
-  const post = (message) =>
-    fireEvent(view, 'message', { nativeEvent: { data: JSON.stringify(message) } });
   expect(view.props.source).toEqual({
     baseUrl: 'https://app.hitstop.notebook',
     html: expect.stringContaining('"origin":"https://app.hitstop.notebook"'),
   });
-  post({ type: 'status', state: 5, time: 0, duration: 218, rate: 1, rates: [1] });
+  post(view, CUED);
   await tap('Forward 5 seconds');
   expect(natives.injected).toEqual(['command(["seekTo",5,true]); true']);
   expect(screen.queryByLabelText(/^Speed/)).toBeNull();
@@ -138,7 +171,7 @@ it('drives YouTube in a WebView that sends the app’s origin', async () => {
   jest.spyOn(Linking, 'openURL').mockResolvedValue();
   expect(view.props.onShouldStartLoadWithRequest({ url, isTopFrame: true })).toBe(false);
   expect(Linking.openURL).toHaveBeenCalledWith(url);
-  post({ type: 'error', code: 100 });
+  post(view, { type: 'error', code: 100 });
   expect(await screen.findByText(/removed or is private/)).toBeOnTheScreen();
 });
 

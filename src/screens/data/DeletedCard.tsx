@@ -6,11 +6,13 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Column, Inline } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useWrite } from '../../context/actions';
-import { showToast } from '../../context/toasts';
+import { showError, showToast } from '../../context/toasts';
 import { useFormat } from '../../context/useFormat';
 import { wordsOf, type AnyFields, type RecordType } from '../../domain/records';
+import { shorten } from '../../domain/text';
 import type { Transaction } from '../../services/database/transaction';
 import { erasedAt } from '../../services/recentlyDeleted';
+import { useReplayFiles } from '../study/useVideoFiles';
 
 interface Props {
   type: RecordType;
@@ -35,13 +37,16 @@ export function DeletedCard({
   const { t } = useTranslation();
   const format = useFormat();
   const write = useWrite();
+  const files = useReplayFiles();
   const [erasing, setErasing] = useState(false);
   const kind = count > 1 ? `${t(`kinds.${type}`)} × ${format.number(count)}` : t(`kinds.${type}`);
   const day = typeof fields.date === 'string' ? [format.day(fields.date)] : [];
   const words = count > 1 ? '' : [...wordsOf(type, fields), ...day].join(' · ');
+  const eraseWithVideos = (): void =>
+    write(erase, { onDone: () => void files.sweep().catch(showError) });
 
   return (
-    <Card role="group" aria-label={words.slice(0, 80) || kind}>
+    <Card role="group" aria-label={shorten(words, 80) || kind}>
       <Inline wrap>
         <Column grow gap={2}>
           <Text variant="strong">{kind}</Text>
@@ -76,7 +81,7 @@ export function DeletedCard({
         <ConfirmSheet
           title={t('deleted.eraseTitle')}
           message={t(whole ? 'deleted.eraseTextMessage' : 'deleted.eraseMessage')}
-          confirm={{ label: t('deleted.erase'), onPress: () => write(erase) }}
+          confirm={{ label: t('deleted.erase'), onPress: eraseWithVideos }}
           onClose={() => setErasing(false)}
         />
       )}

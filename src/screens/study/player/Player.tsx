@@ -46,7 +46,7 @@ export function Player({ session }: { session: Session }): ReactElement | null {
   useEffect(() => {
     if (replay === null) closePlayer();
   }, [replay]);
-  useKeptProgress(session);
+  useKeptProgress(session, replay?.startSec);
   const tapPicture = useAimedTap(togglePlay);
 
   const link = linkOf(session);

@@ -7,7 +7,7 @@ const CONTROLS_HEIGHT = 170;
 /** The controls, the note buttons and two notes. */
 const PINNED_HEIGHT = 400;
 
-export interface DeskLayout {
+interface DeskLayout {
   /** The notes sit beside the video, in a column this wide. Null puts them under it. */
   notesWidth: number | null;
   videoHeight: number;

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { usePlayer, type PlayerState, type Session } from '../../../context/player';
 import { useStore } from '../../../context/workspace';
 import { keepProgress, type Progress } from '../../../services/replays';
@@ -6,15 +6,16 @@ import { keepProgress, type Progress } from '../../../services/replays';
 /** At most this much is lost when the app is killed mid-play. */
 const SAVE_EVERY_SEC = 5;
 
-function progressOf({ time, playing, ended }: PlayerState, before: Progress): Progress {
-  const begun = before.reached ?? (playing ? 'watching' : undefined);
-  const reached = begun && ended ? 'done' : begun;
-  return { positionSec: ended ? 0 : Math.floor(time), reached };
-}
-
 /** Stores a session's position and status as it plays, and when it ends. Opening stores nothing. */
-export function useKeptProgress(session: Session): void {
+export function useKeptProgress(session: Session, setStartsAt = 0): void {
   const store = useStore();
+  const progressOf = useEffectEvent(
+    ({ time, playing, ended }: PlayerState, before: Progress): Progress => {
+      const begun = before.reached ?? (playing ? 'watching' : undefined);
+      const reached = begun && ended ? 'done' : begun;
+      return { positionSec: ended ? setStartsAt : Math.floor(time), reached };
+    },
+  );
   useEffect(() => {
     let latest: Progress = { positionSec: Math.floor(session.startSec) };
     let saved = latest;

@@ -41,7 +41,7 @@ export function ReplaySheet({ replay, onSaved, onOpenedOther, onClose }: Props):
   const { id, gameId, uri, startSec } = replay;
   const existing = useExisting(replay);
   const form = useForm({
-    draftKey: `replay:${id ?? `new:${gameId}:${uri}:${startSec}`}`,
+    draftKey: `replay:${id ?? `new:${uri}:${startSec}:${gameId}`}`,
     initial: {
       uri,
       title: replay.title ?? suggestedTitle(replay),
