@@ -1,6 +1,8 @@
 import { button, dialog, expect, openApp, openWithGame, seed, shown } from '../support/browser';
 import { openConsent, signIn, syncSays, test, uniqueEmail } from '../support/cloudBrowser';
 
+/** An emulated function's first call starts a process. */
+const FROM_SERVER = { timeout: 90_000 };
 const games = (page) => seed(page, (tx) => tx.count('games'));
 
 async function synced(page) {
@@ -55,15 +57,17 @@ test('keeps the notebook on sign-out, and asks before another account gets it', 
 
 test('deletes the account at a second try, and keeps the notebook', async ({ page, newDevice }) => {
   const email = await synced(page);
-  await page.route(/deleteAccount/, (route) => route.fetch().then(() => route.abort()), {
+  await page.route(/deleteAccount/, (route) => route.fetch(FROM_SERVER).then(() => route.abort()), {
     times: 1,
   });
   await button(page, 'Delete account').click();
   await expect(dialog(page)).toContainText('Cancel it in the store');
   await button(dialog(page), 'Delete account').click();
-  await expect(dialog(page)).toContainText('The deletion did not finish', { timeout: 90_000 });
+  await expect(dialog(page)).toContainText('The deletion did not finish', FROM_SERVER);
   await button(dialog(page), 'Delete account').click();
-  await expect(shown(page, 'Account deleted. Your notebook stays on this device.')).toBeVisible();
+  await expect(shown(page, 'Account deleted. Your notebook stays on this device.')).toBeVisible(
+    FROM_SERVER,
+  );
   expect(await games(page)).toBe(1);
 
   const other = await newDevice();

@@ -1,22 +1,13 @@
-import {
-  button,
-  dialog,
-  expect,
-  field,
-  openWithGame,
-  seed,
-  shown,
-  tab,
-  test,
-} from '../support/browser';
+import { button, dialog, expect, field, shown, tab, test } from '../support/browser';
+import { openTraining } from '../support/training';
 
 const circle = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const slots = (page) => page.getByRole('button', { name: /^Edit / });
 
 async function openWithItems(page, texts) {
-  const app = await openWithGame(page, '/focus');
+  const app = await openTraining(page, '/focus');
   for (const [order, text] of texts.entries()) {
-    await app.add('focusItems', { gameId: app.gameId, refType: 'text', text, order });
+    await app.add('focusItems', { refType: 'text', text, order });
   }
   await expect(slots(page)).toHaveText(texts);
   return app;
@@ -41,10 +32,10 @@ test('check 3: a sixth Focus item is refused, and so is reopening one', async ({
 test('a form that loses the last slot to a sync is refused, and keeps its text', async ({
   page,
 }) => {
-  const { add, gameId } = await openWithItems(page, ['A', 'B', 'C', 'D']);
+  const { add } = await openWithItems(page, ['A', 'B', 'C', 'D']);
   await button(page, 'Add Focus item').click();
   await field(page, 'Goal').fill('Block lows');
-  await add('focusItems', { gameId, refType: 'text', text: 'E' });
+  await add('focusItems', { refType: 'text', text: 'E' });
   await button(page, 'Save').click();
   await expect(dialog(page).getByRole('alert')).toContainText('Focus List holds 5 items');
   await expect(field(page, 'Goal')).toHaveValue('Block lows');
@@ -77,13 +68,14 @@ test('items reorder by drag, by key and by menu, and Home shows the top three', 
 });
 
 test('an item links to a tech or a matchup, and outlives the tech', async ({ page }) => {
-  const { add, gameId } = await openWithItems(page, []);
-  const tech = await add('techs', { gameId, name: 'Electric' });
+  const { add, remove } = await openWithItems(page, []);
+  const tech = await add('techs', { name: 'Electric' });
   const choose = (name) => dialog(page).getByRole('radio', { name, exact: true }).click();
   await button(page, 'Add Focus item').click();
   await choose('Tech');
   await choose('Electric');
   await button(page, 'Save').click();
+  await expect(dialog(page)).toBeHidden();
   await button(page, 'Add Focus item').click();
   await choose('Matchup');
   await field(page, 'Opponent').fill('Paul');
@@ -91,7 +83,7 @@ test('an item links to a tech or a matchup, and outlives the tech', async ({ pag
   await button(page, 'Save').click();
   await expect(button(page, 'Open Electric')).toBeVisible();
 
-  await seed(page, (tx, id) => tx.remove('techs', id), tech.id);
+  await remove('techs', tech.id);
   await expect(slots(page)).toContainText(['ElectricDeleted tech', 'Paul: stay out of range 2']);
   await button(page, 'Open Paul').click();
   await expect(page).toHaveURL(/\/matchups\/.+/);

@@ -38,6 +38,10 @@ async function subscribe(page) {
   return buyer;
 }
 
+/** The toast is watched for from the start, since it may be gone by the time sign-in has settled. */
+const restoreAs = (page, email, toast) =>
+  Promise.all([says(page, toast), signIn(page, email, restore(page))]);
+
 async function expectStillFree(page) {
   await button(page, 'Back').click();
   await says(page, 'Free plan');
@@ -71,8 +75,7 @@ test('check 12: on a new device with the same store account, Restore Purchases m
   const other = await withStore(await newDevice(), { storeAccount });
   await openApp(other, '/settings');
   await says(other, 'Free plan');
-  await signIn(other, email, restore(other));
-  await says(other, 'Pro is restored.');
+  await restoreAs(other, email, 'Pro is restored.');
   await says(other, 'Pro is active');
 });
 
@@ -107,8 +110,7 @@ test('a second account can restore only once the first is deleted', async ({ pag
   const { storeAccount } = await subscribe(page);
   const other = await withStore(await newDevice(), { storeAccount });
   await openApp(other, '/settings');
-  await signIn(other, uniqueEmail('free'), restore(other));
-  await says(other, /belongs to another Hitstop account/);
+  await restoreAs(other, uniqueEmail('free'), /belongs to another Hitstop account/);
   await says(other, 'Free plan');
 
   await button(page, 'Back').click();
@@ -146,6 +148,7 @@ test('a slow store shows progress, sells once, and delivers after the paywall is
   await openPaywallSignedIn(page, { mode: 'slow', slowMs: 3_600_000 });
   await says(page, 'Asking the store for the price…');
   await chooseInDevMenu(page, 'working');
+  await expect(buy(page)).toBeVisible();
   await chooseInDevMenu(page, 'slow');
   await buy(page).dblclick();
   await expect(buy(page)).toHaveAttribute('aria-busy', 'true');

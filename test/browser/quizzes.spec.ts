@@ -1,23 +1,16 @@
-import {
-  button,
-  dialog,
-  expect,
-  field,
-  openWithGame,
-  seed,
-  shown,
-  tab,
-  test,
-} from '../support/browser';
+import { button, dialog, expect, field, seed, shown, tab, test } from '../support/browser';
+import { DAY_SECONDS, heading, openTraining, setClock, TIME_ZONE } from '../support/training';
+
+test.use({ timezoneId: TIME_ZONE });
 
 async function openWithQuiz(page, questions) {
-  const { add, gameId } = await openWithGame(page, '/training/quizzes');
-  const { id: quizId } = await add('quizzes', { gameId, title: 'Punishes' });
+  const { add, remove } = await openTraining(page, '/training/quizzes');
+  const { id: quizId } = await add('quizzes', { title: 'Punishes' });
   const cards = [];
   for (const [order, question] of questions.entries()) {
-    cards.push(await add('quizCards', { gameId, quizId, order, question, answer: `${question}!` }));
+    cards.push(await add('quizCards', { quizId, order, question, answer: `${question}!` }));
   }
-  return { quizId, cards };
+  return { quizId, cards, remove };
 }
 
 /** Two taps a card. */
@@ -33,6 +26,7 @@ async function answer(page, question, mark) {
 test('check 7: three right of four is 75%, and the miss can be retried', async ({ page }) => {
   await openWithQuiz(page, ['A', 'B', 'C', 'D']);
   await page.getByRole('button', { name: '4 cards' }).click();
+  await expect(heading(page, 'Punishes')).toBeVisible();
   await button(page, 'Start Punishes').click();
   for (const question of 'ABCD') await answer(page, question, question === 'B' ? 'Wrong' : 'Right');
   await expect(shown(page, '75%')).toBeVisible();
@@ -69,7 +63,7 @@ test('a quiz cannot start until it has a card, and cards are typed one after ano
 test('a run survives double taps, a mark taken back and a card deleted under it', async ({
   page,
 }) => {
-  const { cards } = await openWithQuiz(page, ['A', 'B']);
+  const { cards, remove } = await openWithQuiz(page, ['A', 'B']);
   await button(page, 'Start Punishes').click();
   await button(page, 'Reveal').dblclick();
   await button(page, 'Wrong').dblclick();
@@ -77,18 +71,18 @@ test('a run survives double taps, a mark taken back and a card deleted under it'
   await expect(shown(page, 'A!')).toBeVisible();
   await page.keyboard.press('ArrowRight');
   await expect(shown(page, 'Card 2 of 2')).toBeVisible();
-  await seed(page, (tx, id) => tx.remove('quizCards', id), cards[1].id);
+  await remove('quizCards', cards[1].id);
   await expect(shown(page, '1 of 1 right')).toBeVisible();
   expect(await seed(page, (tx) => tx.list('cardReviews'))).toMatchObject([{ correct: true }]);
 });
 
 test('Home offers a missed card today and a known one days later', async ({ page }) => {
-  const noon = new Date(2027, 0, 5, 12).getTime();
-  await page.clock.setFixedTime(noon);
+  await setClock(page, 0);
   await openWithQuiz(page, ['A', 'B']);
   await button(page, 'Start Punishes').click();
   await answer(page, 'A', 'Right');
   await answer(page, 'B', 'Wrong');
+  await expect(shown(page, '50%')).toBeVisible();
   await tab(page, 'Home').click();
   await page.getByRole('button', { name: '1 card due today' }).click();
   await answer(page, 'B', 'Right');
@@ -98,7 +92,7 @@ test('Home offers a missed card today and a known one days later', async ({ page
 
   const scripts = [];
   page.on('request', (request) => scripts.push(request.url()));
-  await page.clock.setFixedTime(noon + 7 * 86_400_000);
+  await setClock(page, 7 * DAY_SECONDS);
   await page.reload();
   await expect(page.getByRole('button', { name: '2 cards due today' })).toBeVisible();
   expect(scripts.filter((url) => url.includes('/schedule-'))).toEqual([]);

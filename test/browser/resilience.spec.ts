@@ -1,8 +1,8 @@
 import { writeBackup } from '../../src/services/backup';
+import { count, exportBackup, offerBackup, textFile } from '../support/backups';
 import {
   button,
   dialog,
-  download,
   expect,
   field,
   openApp,
@@ -16,8 +16,6 @@ import { storeWithGame } from '../support/database';
 import { killBrowser, startBrowser } from '../support/laptop';
 
 const NOTE = 'Step left 🥋 ثم عاقب '.repeat(200).trim();
-const file = (name, text) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
-const count = (page, type) => seed(page, (tx, kind) => tx.count(kind), type);
 const many = (make) => Array.from({ length: 3000 }, (_, at) => make(at));
 
 /** Each job gets as far as its last tap, and returns that tap. */
@@ -41,7 +39,7 @@ const JOBS = [
     async prepare(page, main) {
       await openApp(page, `/import?characterId=${main.id}`);
       const rows = ['input,startup,onBlock,onHit,notes', ...many((at) => `f+${at},10,-5,2,`)];
-      return () => pick(page, 'Choose files', file('moves.csv', rows.join('\n')));
+      return () => pick(page, 'Choose files', textFile('moves.csv', rows.join('\n')));
     },
   },
   {
@@ -57,7 +55,7 @@ const JOBS = [
         ),
       );
       await openApp(page, '/settings');
-      await pick(page, 'Restore a backup', file('backup.json', await writeBackup(store)));
+      await offerBackup(page, await writeBackup(store));
       await expect(dialog(page)).toBeVisible();
       return () => button(page, 'Restore').click();
     },
@@ -128,7 +126,7 @@ for (const { name, type, total, prepare } of JOBS) {
     await expect(shown(page, /Free some space/)).toBeVisible();
     await expectIntact(page, type);
     await openApp(page, '/settings');
-    expect(await download(page, 'Export backup')).toContain('Kazuya');
+    expect(await exportBackup(page)).toContain('Kazuya');
 
     await setQuota(undefined);
     await (

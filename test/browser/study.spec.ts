@@ -1,6 +1,5 @@
 import { button, DESKTOP, dialog, expect, field, seed, shown, tab } from '../support/browser';
 import {
-  catchOpenedLinks,
   openReplay,
   queueRow,
   scrubTo,
@@ -8,8 +7,8 @@ import {
   test,
   videoState,
   writeNote,
-  YOUTUBE_LINK,
 } from '../support/replays';
+import { catchOpenedLinks, YOUTUBE_LINK } from '../support/videoSources';
 import { embedState, serveYouTube } from '../support/youTube';
 
 const miniPlayer = (page) => page.getByRole('region', { name: 'Mini player' });
@@ -117,15 +116,16 @@ for (const [source, linkAt, stateOf] of [
   });
 }
 
-test('keys play, skip, step single frames, tag and write', async ({ page, videos }) => {
+test('keys play, skip, step single frames, tag and write', async ({ page, openVideo }) => {
   await page.setViewportSize(DESKTOP);
-  await openReplay(page, `${videos}/set.webm`, { lastPositionSec: 60 });
+  await openVideo({ lastPositionSec: 60 });
   await expect(button(page, 'Next frame')).toBeVisible();
   for (const key of ['ArrowRight', 'ArrowRight', 'ArrowLeft', '.', '.', '.', ',', 'Shift+Comma']) {
     await page.keyboard.press(key);
   }
   const { time, rate } = await videoState(page);
   expect([Math.floor(time * 60), rate]).toEqual([65 * 60 + 2, 0.75]);
+  await expect(button(page, 'Add note at 1:05')).toBeVisible();
   await page.keyboard.press('2');
   await page.keyboard.press('n');
   await field(page, 'Note').pressSequentially('Launch, now.');
@@ -142,9 +142,10 @@ test('keys play, skip, step single frames, tag and write', async ({ page, videos
 
 test('opening B over a minimized A gives B the note, and A keeps its position', async ({
   page,
+  openVideo,
   videos,
 }) => {
-  const { add, gameId, replay } = await openReplay(page, `${videos}/set.webm`);
+  const { add, gameId, replay } = await openVideo();
   const other = await add('replays', {
     gameId,
     title: 'Pools',
@@ -154,16 +155,16 @@ test('opening B over a minimized A gives B the note, and A keeps its position', 
   await scrubTo(page, 83);
   await button(page, 'Minimize').click();
   await queueRow(page, 'Pools').click();
-  await writeNote(page, 'For B');
   await expect(page.locator('video')).toHaveAttribute('src', /broadcast/);
+  await writeNote(page, 'For B');
   expect(await stored(page, 'replayNotes')).toMatchObject([{ replayId: other.id, timeSec: 0 }]);
   const kept = (await stored(page, 'replays')).find(({ id }) => id === replay.id);
   expect(kept).toMatchObject({ lastPositionSec: 83, updatedAt: replay.updatedAt + 1 });
 });
 
 for (const type of ['replays', 'games']) {
-  test(`deleting from ${type} under the mini player closes it`, async ({ page, videos }) => {
-    const { replay, gameId } = await openReplay(page, `${videos}/set.webm`);
+  test(`deleting from ${type} under the mini player closes it`, async ({ page, openVideo }) => {
+    const { replay, gameId } = await openVideo();
     await button(page, 'Play').click();
     await button(page, 'Minimize').click();
     await button(miniPlayer(page), 'Notes').click();
@@ -180,9 +181,9 @@ for (const type of ['replays', 'games']) {
 
 test('the mini player is swiped away, and a replay only glanced at leaves none', async ({
   page,
-  videos,
+  openVideo,
 }) => {
-  const { replay } = await openReplay(page, `${videos}/set.webm`, { lastPositionSec: 9 });
+  const { replay } = await openVideo({ lastPositionSec: 9 });
   await expect(button(page, 'Play')).toBeEnabled();
   await button(page, 'Back').click();
   await expect(page.locator('video')).toHaveCount(0);

@@ -1,18 +1,11 @@
 import { button, dialog, expect, field, seed, shown } from '../support/browser';
-import {
-  catchOpenedLinks,
-  openReplay,
-  scrubTo,
-  stored,
-  test,
-  videoState,
-  writeNote,
-  YOUTUBE_LINK,
-} from '../support/replays';
+import { openReplay, scrubTo, stored, test, videoState, writeNote } from '../support/replays';
+import { tapTwiceAtOnce } from '../support/taps';
+import { catchOpenedLinks, YOUTUBE_LINK } from '../support/videoSources';
 import { serveYouTube } from '../support/youTube';
 
-test('a note at second 3,840 reads 1:04:00 and seeks there', async ({ page, videos }) => {
-  await openReplay(page, `${videos}/broadcast.webm`, { lastPositionSec: 3840 });
+test('a note at second 3,840 reads 1:04:00 and seeks there', async ({ page, openVideo }) => {
+  await openVideo({ file: 'broadcast.webm', lastPositionSec: 3840 });
   await expect(button(page, 'Play')).toBeEnabled();
   await writeNote(page, 'Reset', /^Add note at 1:04:00/);
   await button(page, 'Back 5 seconds').click();
@@ -23,9 +16,9 @@ test('a note at second 3,840 reads 1:04:00 and seeks there', async ({ page, vide
 
 test('a tag takes one tap, a double tap stamps once, and the tags can be changed', async ({
   page,
-  videos,
+  openVideo,
 }) => {
-  await openReplay(page, `${videos}/set.webm`, { lastPositionSec: 41 });
+  await openVideo({ lastPositionSec: 41 });
   await button(page, 'missed punish').click();
   await expect(shown(page, '#missed punish')).toBeVisible();
   await button(page, 'Undo').click();
@@ -34,16 +27,16 @@ test('a tag takes one tap, a double tap stamps once, and the tags can be changed
   await field(page, 'Tags').fill('habit, bad burst');
   await button(page, 'Save').click();
   await expect(button(page, 'drop')).toBeHidden();
-  await button(page, 'bad burst').evaluate((chip) => [chip.click(), chip.click()]);
+  await tapTwiceAtOnce(button(page, 'bad burst'));
   await expect(shown(page, '#bad burst')).toBeVisible();
   expect(await stored(page, 'replayNotes')).toMatchObject([{ timeSec: 41, tags: ['bad burst'] }]);
 });
 
 test('an unsaved note keeps its words and its second through a reload', async ({
   page,
-  videos,
+  openVideo,
 }) => {
-  await openReplay(page, `${videos}/set.webm`, { lastPositionSec: 83 });
+  await openVideo({ lastPositionSec: 83 });
   await button(page, 'Add note at 1:23').click();
   await expect(field(page, 'Note')).toBeFocused();
   const input = await page.context().newCDPSession(page);
@@ -71,9 +64,9 @@ test('an unsaved note keeps its words and its second through a reload', async ({
 
 test('with the video unavailable, notes are still read, timed by hand, edited and deleted', async ({
   page,
-  videos,
+  openVideo,
 }) => {
-  const { note } = await openReplay(page, `${videos}/missing.webm`);
+  const { note } = await openVideo({ file: 'missing.webm' });
   await note(41, 'Only jabbed');
   await expect(shown(page, 'Video unavailable')).toBeVisible();
   await button(page, 'More for the note at 0:41').click();
@@ -102,23 +95,29 @@ test('a Twitch replay takes typed times, and opens outside at each note', async 
   await expect(button(page, 'Play')).toBeHidden();
 });
 
-for (const [action, type, made, typed = {}] of [
-  ['Make a matchup note', 'matchupNotes', { body: 'Duck the high', tags: ['habit'] }],
-  ['Save as tech', 'techs', { name: 'Duck the high' }],
-  ['Make a drill', 'drills', { name: 'Duck the high' }],
+for (const [action, title, type, made, typed = {}] of [
+  [
+    'Make a matchup note',
+    'Note on Kazuya',
+    'matchupNotes',
+    { body: 'Duck the high', tags: ['habit'] },
+  ],
+  ['Save as tech', 'Add tech', 'techs', { name: 'Duck the high' }],
+  ['Make a drill', 'Add drill', 'drills', { name: 'Duck the high' }],
   [
     'Make a quiz card',
+    'Add card',
     'quizCards',
     { question: 'Duck the high' },
     { Answer: 'Launch', Quiz: 'Paul' },
   ],
-  ['Add to the Focus List', 'focusItems', { text: 'Duck the high' }],
+  ['Add to the Focus List', 'Add Focus item', 'focusItems', { text: 'Duck the high' }],
 ]) {
   test(`"${action}" turns a note into a record that remembers its second`, async ({
     page,
-    videos,
+    openVideo,
   }) => {
-    const { note, replay, main } = await openReplay(page, `${videos}/set.webm`);
+    const { note, replay, main } = await openVideo();
     await seed(
       page,
       (tx, [id, opponentCharacterId]) => tx.update('replays', id, { opponentCharacterId }),
@@ -127,6 +126,7 @@ for (const [action, type, made, typed = {}] of [
     await note(83, 'Duck the high', ['habit']);
     await button(page, 'More for the note at 1:23').click();
     await button(page, action).click();
+    await expect(shown(dialog(page), title)).toBeVisible();
     for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
     await button(dialog(page), 'Save').click();
     await expect(dialog(page)).toBeHidden();
@@ -136,8 +136,8 @@ for (const [action, type, made, typed = {}] of [
   });
 }
 
-test('a record made from a note leads back to that second', async ({ page, videos }) => {
-  const { add, gameId, replay } = await openReplay(page, `${videos}/set.webm`);
+test('a record made from a note leads back to that second', async ({ page, openVideo }) => {
+  const { add, gameId, replay } = await openVideo();
   const tech = await add('techs', {
     gameId,
     name: 'Wall carry',
@@ -163,9 +163,9 @@ test('notes are copied as text with timestamped links', async ({ page, context }
 
 test('among 1,000 notes, the one at the opened second is brought into view', async ({
   page,
-  videos,
+  openVideo,
 }) => {
-  const { replay, gameId } = await openReplay(page, `${videos}/broadcast.webm`);
+  const { replay, gameId } = await openVideo({ file: 'broadcast.webm' });
   const notes = Array.from({ length: 1000 }, (_, at) => ({
     gameId,
     replayId: replay.id,

@@ -1,15 +1,7 @@
 import { resolve } from 'node:path';
 import { button, dialog, expect, field, openApp, openWithGame, shown } from '../support/browser';
-import {
-  pickerGives,
-  queueRow,
-  scrubTo,
-  stored,
-  test,
-  videoState,
-  writeNote,
-  YOUTUBE_LINK,
-} from '../support/replays';
+import { queueRow, scrubTo, stored, test, videoState, writeNote } from '../support/replays';
+import { pickerGives, YOUTUBE_LINK } from '../support/videoSources';
 import { serveYouTube } from '../support/youTube';
 
 async function paste(page, link) {

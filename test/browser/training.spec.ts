@@ -1,26 +1,23 @@
-import { button, DESKTOP, expect, field, openWithGame, shown, test } from '../support/browser';
+import { button, DESKTOP, dialog, expect, field, shown, test } from '../support/browser';
+import { DAY_SECONDS, heading, openTraining, setClock, TIME_ZONE } from '../support/training';
 
-test.use({ timezoneId: 'Asia/Tokyo' });
+test.use({ timezoneId: TIME_ZONE });
+test.beforeEach(({ page }) => setClock(page, 0));
 
-const NOON = Date.UTC(2027, 0, 5, 12);
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const setClock = (page, seconds) => page.clock.setFixedTime(NOON + seconds * 1000);
-
-/** Starts a plan of two 1-minute steps from Home, on a clock that moves only when it is set. */
+/** Starts a plan of two 1-minute steps from Home. */
 async function startWarmUp(page) {
-  await setClock(page, 0);
-  const { add, gameId } = await openWithGame(page);
-  const plan = await add('plans', { gameId, name: 'Warm-up' });
+  const { add } = await openTraining(page, '/');
+  const plan = await add('plans', { name: 'Warm-up' });
   for (const [order, name] of ['Electrics', 'Throw breaks'].entries()) {
-    const drill = await add('drills', { gameId, name, targetReps: 30 });
-    await add('planSteps', { gameId, planId: plan.id, drillId: drill.id, minutes: 1, order });
+    const drill = await add('drills', { name, targetReps: 30 });
+    await add('planSteps', { planId: plan.id, drillId: drill.id, minutes: 1, order });
   }
   await button(page, 'Start Warm-up').click();
   await expect(page.getByRole('timer')).toHaveText('1:00');
 }
 
 test('a drill counts reps and successes, and its log can be corrected', async ({ page }) => {
-  await openWithGame(page, '/training');
+  await openTraining(page, '/training');
   await button(page, 'Add drill').first().click();
   await field(page, 'Name').fill('Electrics');
   await field(page, 'Target reps a day').fill('25');
@@ -50,8 +47,7 @@ test('a drill counts reps and successes, and its log can be corrected', async ({
 
 test('a plan is built beside its list, and Home shows it on its weekdays', async ({ page }) => {
   await page.setViewportSize(DESKTOP);
-  await setClock(page, 0);
-  await openWithGame(page, '/training/plans');
+  await openTraining(page, '/training/plans');
   await button(page, 'Add plan').first().click();
   await field(page, 'Name').fill('Warm-up');
   await page.getByRole('checkbox', { name: 'Fri' }).click();
@@ -61,6 +57,7 @@ test('a plan is built beside its list, and Home shows it on its weekdays', async
     await field(page, 'Drill').fill(name);
     await field(page, 'Minutes').fill('4');
     await button(page, 'Save').click();
+    await expect(dialog(page)).toBeHidden();
     await expect(button(page, `Reorder ${name}`)).toBeVisible();
   }
   await expect(shown(page, '8 min')).toBeVisible();
@@ -71,7 +68,7 @@ test('a plan is built beside its list, and Home shows it on its weekdays', async
 
   await button(page, 'Home').click();
   await expect(shown(page, 'No plan for today')).toBeVisible();
-  await setClock(page, 3 * 86_400);
+  await setClock(page, 3 * DAY_SECONDS);
   await page.reload();
   await expect(heading(page, 'Today: Warm-up')).toBeVisible();
   await expect(page.getByRole('button', { name: '0/20 today' })).toContainText([

@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { serve } from '../../scripts/serve';
 import { test as base, button, expect, field, openWithGame } from './browser';
 
-export const YOUTUBE_LINK = 'https://youtu.be/aB3dE6gH9jK';
 /** The length of `fixtures/set.webm`, and of the YouTube double's video. */
 const SET_SECONDS = 218;
 
@@ -14,6 +12,11 @@ export const test = base.extend({
     await provide(site.url);
     site.stop();
   },
+  /** Opens a new replay of a fixture video, as `openReplay` does. */
+  openVideo: ({ page, videos }, provide) =>
+    provide(({ file = 'set.webm', ...fields } = {}) =>
+      openReplay(page, `${videos}/${file}`, fields),
+    ),
 });
 
 export const queueRow = (page, title) =>
@@ -55,29 +58,6 @@ export async function writeNote(page, text, opener = /^Add note/) {
   await field(page, 'Note').fill(text);
   await button(page, 'Save').click();
   await expect(field(page, 'Note')).toBeHidden();
-}
-
-/** Stands in for the system's file dialog, with a real handle on a file in the browser's storage. */
-export function pickerGives(page, name) {
-  const bytes = [...readFileSync('test/fixtures/set.webm')];
-  return page.evaluate(
-    async ([fileName, content]) => {
-      const folder = await navigator.storage.getDirectory();
-      const handle = await folder.getFileHandle(fileName, { create: true });
-      await new Blob([new Uint8Array(content)]).stream().pipeTo(await handle.createWritable());
-      window.showOpenFilePicker = async () => [handle];
-    },
-    [name, bytes],
-  );
-}
-
-/** Keeps links from opening, and returns a function that lists them. */
-export async function catchOpenedLinks(page) {
-  await page.evaluate(() => {
-    window.openedLinks = [];
-    window.open = (url) => void window.openedLinks.push(url);
-  });
-  return () => page.evaluate(() => window.openedLinks);
 }
 
 export const stored = (page, type) =>
