@@ -6,7 +6,7 @@ import type { Stores } from './stores/store';
 import { verifyPurchase } from './verifyPurchase';
 
 /** What an entry point hands to the server. */
-export interface ServerServices {
+interface ServerServices {
   stores: Stores;
   /** The keys that the stores need. Only `verifyPurchase` can read them. */
   secrets: CallableOptions['secrets'];

@@ -20,7 +20,7 @@ export interface Presented extends Standing {
 }
 
 /** What was learnt about the subscriptions that an account already has, by document id. */
-export type Findings = Map<string, Partial<Subscription>>;
+type Findings = Map<string, Partial<Subscription>>;
 
 function save(uid: string, findings: Findings, presented?: Presented): Promise<Entitlement> {
   return getFirestore().runTransaction(async (tx) => {

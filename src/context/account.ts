@@ -10,7 +10,7 @@ import { restartSync } from './sync';
 import { showError, showToast } from './toasts';
 import { useServices } from './workspace';
 
-export interface Account {
+interface Account {
   /** False in a build without Firebase settings. */
   available: boolean;
   online: boolean;

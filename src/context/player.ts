@@ -9,7 +9,7 @@ export interface Session extends VideoAddress {
   startSec: number;
 }
 
-export interface Frame {
+interface Frame {
   left: number;
   top: number;
   width: number;

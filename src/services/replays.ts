@@ -14,7 +14,7 @@ export type VideoAddress = Pick<Replay, 'source' | 'uri'>;
 export type ReplayStart = VideoAddress & Pick<Replay, 'gameId' | 'startSec'> & Partial<Replay>;
 
 /** A replay as its form holds it. */
-export interface ReplayInput {
+interface ReplayInput {
   title: string;
   uri: string;
   startSec: string;

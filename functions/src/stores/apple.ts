@@ -15,7 +15,7 @@ import { ended, InvalidReceipt, type Standing, type Store } from './store';
 /** App Review buys in Sandbox. In the library's other environments it skips the signature check. */
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
 
-export interface AppleSettings {
+interface AppleSettings {
   rootCertificate: Buffer;
   appAppleId: number;
   /** Whether to ask Apple if a signing certificate was revoked. */

@@ -3,7 +3,7 @@ import type { Reader } from '../database/reader';
 import type { Topic, Transaction } from '../database/transaction';
 import type { Position, ServerTime } from './remote';
 
-export interface Cursor {
+interface Cursor {
   /** The last document saved. */
   after?: Position;
   /** The head's time for the collection when it was last read to its end. */
