@@ -20,15 +20,15 @@ type Write = <Result>(
 /** Runs a one-tap change. A failure is shown as a toast. */
 export function useWrite(): Write {
   const store = useStore();
-  const running = useRef(new Set<string | undefined>());
+  const freeAt = useRef(new Map<string | undefined, number>());
   return useCallback<Write>(
     (work, { once, onDone } = {}) => {
-      if (running.current.has(once)) return;
+      const start = performance.now();
+      if (start < (freeAt.current.get(once) ?? 0)) return;
       const written = store.write(work).then(onDone, showError);
       if (!once) return;
-      running.current.add(once);
-      const tapOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-      void Promise.all([written, tapOver]).finally(() => running.current.delete(once));
+      freeAt.current.set(once, Infinity);
+      void written.finally(() => freeAt.current.set(once, start + DOUBLE_TAP_MS));
     },
     [store],
   );
