@@ -47,14 +47,17 @@ service cloud.firestore {
             && record.syncedAt == request.time;
         }
 
-        // Besides `at`, the head takes times for known collections alone, so no other is written.
+        // Only the rule above moves the head, so Pro is checked once a batch and not once a record.
+        // Besides `at`, it takes times for known collections alone, so no other is written.
         function movesHead() {
           let head = getAfter(/databases/$(database)/documents/users/$(uid)/sync/head).data;
-          return collection != 'at' && head.at == request.time && head[collection] == request.time;
+          return !(collection in ['at', 'sync'])
+            && head.at == request.time
+            && head[collection] == request.time;
         }
 
         allow read: if collection in collections() && isOwner();
-        allow create, update: if isProOwner()
+        allow create, update: if isOwner()
           && hasSoundEnvelope(request.resource.data)
           && (resource == null || request.resource.data.updatedAt > resource.data.updatedAt)
           && movesHead();

@@ -136,6 +136,13 @@ it('refuses unknown collections and paths', async () => {
   await refused(setDoc(doc(owner, 'techs', SAVED.id), EDIT));
 });
 
+it.each([true, false])('refuses a head dressed as a record, with Pro %s', async (pro) => {
+  await deleteDoc(at(server, 'sync', 'head'));
+  const now = serverTimestamp();
+  const head = { ...SAVED, id: 'head', syncedAt: now, at: now, sync: now };
+  await refused(setDoc(at(firestoreAs({ sub: uid, pro }), 'sync', 'head'), head));
+});
+
 it('refuses every hard delete', async () => {
   for (const path of [[], ['techs', SAVED.id], ['sync', 'head']]) {
     await refused(deleteDoc(at(owner, ...path)));
