@@ -8,7 +8,7 @@ export type Game = Saved<'games'>;
 
 type GameInput = Partial<Fields<'games'>> & { name: string; mainCharacter: string };
 
-/** Adds a game or, given one, edits it. Its main character joins the roster. */
+/** Adds a game or, given one, edits it. A newly named main joins the roster. */
 export async function saveGame(
   tx: Transaction,
   game: Game | undefined,
@@ -24,6 +24,8 @@ export async function saveGame(
     mainCharacter: input.mainCharacter.trim() || null,
     sortIndex: game ? undefined : await tx.nextPosition('games'),
   });
-  await characterNamed(tx, saved.id, input.mainCharacter);
+  if (saved.mainCharacter !== game?.mainCharacter) {
+    await characterNamed(tx, saved.id, input.mainCharacter);
+  }
   return saved;
 }
