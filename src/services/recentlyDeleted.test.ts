@@ -1,6 +1,7 @@
 import { openTestStore, sqliteDriver } from '../../test/support/database';
 import { createEveryRecord } from '../../test/support/everyRecord';
 import { RECORD_TYPES } from '../domain/records';
+import { skippedKey } from './frames/importReport';
 import { runKey, startPlan } from './plans';
 import { eraseExpired, eraseForever, listDeletions, restoreDeletion } from './recentlyDeleted';
 
@@ -60,6 +61,15 @@ it('keeps a deleted plan’s timer, which names its drills, only until the plan 
   expect(await store.local(runKey(id))).toMatchObject({ steps: [{ name: made.drills.name }] });
   await store.write((tx) => eraseForever(tx, [id]));
   expect(await store.local(runKey(id))).toBeNull();
+});
+
+it('erases the rows that an import skipped with their game', async () => {
+  const { store, made, remove } = await workspace();
+  const { id } = made.games;
+  await store.write((tx) => tx.setLocal(skippedKey(id), [{ excerpt: 'my secret setup' }]));
+  await remove('games');
+  await store.write((tx) => eraseForever(tx, [id]));
+  expect(await store.local(skippedKey(id))).toBeNull();
 });
 
 it('erases nothing of a record that has been restored meanwhile', async () => {

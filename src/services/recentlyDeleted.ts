@@ -8,7 +8,7 @@ import type { Reader } from './database/reader';
 import { settleAfter } from './database/settle';
 import { isUnsettled } from './database/settle/unsettled';
 import type { Transaction } from './database/transaction';
-import { runKey } from './plans';
+import { VIDEO_KEY } from './replayFiles';
 
 export const DAYS_KEPT = 30;
 const KEPT_MS = DAYS_KEPT * millisecondsInDay;
@@ -92,8 +92,9 @@ interface Root {
 }
 
 /**
- * Erases the content of deleted records and their descendants, with their drafts and timers, and
- * returns their ids. The tombstones stay, stamped as housekeeping, so it reaches other devices.
+ * Erases the content of deleted records and their descendants, with the local values whose keys end
+ * in their ids, and returns those ids. The tombstones stay, stamped as housekeeping, so that it
+ * reaches other devices.
  */
 async function erase(tx: Transaction, roots: readonly Root[]): Promise<string[]> {
   if (roots.length === 0) return [];
@@ -112,11 +113,11 @@ async function erase(tx: Transaction, roots: readonly Root[]): Promise<string[]>
   );
   const ids = doomed.map(({ id }) => id);
   const among = [JSON.stringify(ids)];
-  await tx.sql(
-    `DELETE FROM local_values
-     WHERE (key LIKE 'draft:%' OR key LIKE ?) AND substr(key, -36) ${AMONG}`,
-    [runKey('%'), ...among],
-  );
+  // A video's value stays until the sweep has freed its file.
+  await tx.sql(`DELETE FROM local_values WHERE key NOT GLOB ? AND substr(key, -36) ${AMONG}`, [
+    `${VIDEO_KEY}*`,
+    ...among,
+  ]);
   const twins = await erase(tx, await tx.sql<Root>(TWINS, among));
   // Whatever was spared moves under a stand-in.
   const spared = await tx.sql<{ id: string }>(CHILDREN, among);

@@ -6,7 +6,8 @@ import type { MediaStore } from './mediaStore';
 /** Where a replay's file lies: in the media store, or behind the platform's own reference. */
 type Whereabouts = { copyId: string } | { reference: string };
 
-const PREFIX = 'video:';
+/** Followed by a replay's id, the local value that holds its whereabouts. */
+export const VIDEO_KEY = 'video:';
 
 /** Whether the system declined to let the app read a file. */
 export const isAccessRefused = (error: unknown): boolean =>
@@ -23,17 +24,17 @@ export class ReplayFiles {
   ) {}
 
   async attach(replayId: string, video: PickedVideo): Promise<void> {
-    await this.release(PREFIX + replayId);
+    await this.release(VIDEO_KEY + replayId);
     const place: Whereabouts =
       this.media && video.uri
         ? { copyId: await this.media.save(video.uri) }
         : { reference: await video.keep(replayId) };
-    await this.store.write((tx) => tx.setLocal(PREFIX + replayId, place));
+    await this.store.write((tx) => tx.setLocal(VIDEO_KEY + replayId, place));
   }
 
   async open(replayId: string): Promise<OpenedVideo> {
     try {
-      const place = await this.store.local<Whereabouts>(PREFIX + replayId);
+      const place = await this.store.local<Whereabouts>(VIDEO_KEY + replayId);
       if (place && 'reference' in place) return await openVideo(place.reference);
       const uri = place && (await this.media?.open(place.copyId));
       return uri ? { uri } : { failure: 'fileMissing' };
@@ -47,7 +48,7 @@ export class ReplayFiles {
     const orphans = await this.store.sql<{ key: string }>(
       `SELECT key FROM local_values WHERE key GLOB ? AND NOT EXISTS (
          SELECT 1 FROM records WHERE id = substr(key, ?) AND fields IS NOT NULL)`,
-      [`${PREFIX}*`, PREFIX.length + 1],
+      [`${VIDEO_KEY}*`, VIDEO_KEY.length + 1],
     );
     for (const { key } of orphans) await this.release(key);
   }
