@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,11 +18,10 @@ interface Props {
   onEdit: () => void;
 }
 
-export function NoteCard({ note, marked, onEdit }: Props): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Card role="article" style={[styles.card, marked && styles.marked]}>
+/** Every save reads the list anew, but only the note that changed is drawn again. */
+const NoteWords = memo(
+  function NoteWords({ note }: { note: MatchupNote }): ReactElement {
+    return (
       <Column grow gap={space.sm}>
         <LiveText
           text={note.body}
@@ -31,6 +31,17 @@ export function NoteCard({ note, marked, onEdit }: Props): ReactElement {
         <Byline gameId={note.gameId} characterId={note.myCharacterId} tags={note.tags} />
         <OriginLink origin={note.origin} />
       </Column>
+    );
+  },
+  (before, after) => replaceEqualDeep(before.note, after.note) === before.note,
+);
+
+export function NoteCard({ note, marked, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card role="article" style={[styles.card, marked && styles.marked]}>
+      <NoteWords note={note} />
       <IconButton
         icon="create-outline"
         tone="muted"
