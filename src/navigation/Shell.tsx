@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useGames } from '../context/games';
 import { usePreferences } from '../context/preferences';
 import { useAfterLaunch } from '../context/useAfterLaunch';
 import { useStore } from '../context/workspace';
@@ -13,13 +12,11 @@ import { Navigator } from './Navigator';
 import { useLegalVisit } from './useLegalVisit';
 
 /** Everything on screen once the workspace is open. */
-export function Shell(): ReactElement | null {
+export function Shell(): ReactElement {
   const onboarded = usePreferences((preferences) => preferences.onboarded);
   const readingLegal = useLegalVisit();
   const store = useStore();
-  useAfterLaunch(async () => store.write((await loadAfterHome()).eraseExpired));
-  // Every screen starts from the games, so waiting for them here saves drawing it twice.
-  if (!useGames()) return null;
+  useAfterLaunch(async () => (await loadAfterHome()).tidyUp(store));
   return (
     <AccountHost>
       <ProHost>

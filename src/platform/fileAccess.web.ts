@@ -12,3 +12,6 @@ export async function saveFile(name: string, mimeType: string, text: string): Pr
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
+
+/** A download leaves no copy behind. */
+export function forgetExportsBefore(_moment: number): void {}

@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { readPicked } from './fileAccess';
 
-export { saveFile } from './fileAccess';
+export { forgetExportsBefore, saveFile } from './fileAccess';
 
-/** A file the player chose. Check `size` before asking for the bytes. */
+/** A file the player chose. Check `size` before asking for the bytes, which can be had once. */
 export interface PickedFile {
   name: string;
   size: number;

@@ -1,5 +1,5 @@
 // What the web app downloads after Home. Reach it only through `later.ts`.
-export { eraseExpired } from '../services/recentlyDeleted';
+export { tidyUp } from '../services/tidyUp';
 export { MergeGamesSheet } from './account/MergeGamesSheet';
 export { OtherAccountSheet } from './account/OtherAccountSheet';
 export { BriefScreen } from './brief/BriefScreen';

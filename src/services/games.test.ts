@@ -9,8 +9,8 @@ it('adds a newly named main to the roster, but does not bring back a deleted one
   const [kazuya] = await store.list('characters');
   await store.write((tx) => tx.remove('characters', kazuya.id));
 
-  await save(game, 'Tekken 8', 'Kazuya');
+  const renamed = await save(game, 'Tekken 8', 'Kazuya');
   expect(await store.list('characters')).toEqual([]);
-  await save(game, 'Tekken 8', 'Jin');
+  await save(renamed, 'Tekken 8', 'Jin');
   expect(await store.list('characters')).toMatchObject([{ name: 'Jin' }]);
 });

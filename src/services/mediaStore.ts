@@ -1,3 +1,6 @@
+/** Followed by a replay's id, the local value that says where its file lies. */
+export const VIDEO_KEY = 'video:';
+
 /** Keeps copies of picked videos. */
 export interface MediaStore {
   /** Copies a file and returns the copy's id. */

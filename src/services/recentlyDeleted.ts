@@ -8,7 +8,7 @@ import type { Reader } from './database/reader';
 import { settleAfter } from './database/settle';
 import { isUnsettled } from './database/settle/unsettled';
 import type { Transaction } from './database/transaction';
-import { VIDEO_KEY } from './replayFiles';
+import { VIDEO_KEY } from './mediaStore';
 
 export const DAYS_KEPT = 30;
 const KEPT_MS = DAYS_KEPT * millisecondsInDay;

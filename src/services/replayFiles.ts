@@ -1,13 +1,10 @@
 import type { OpenedVideo, PickedVideo } from '../platform/video/types';
 import { forgetVideo, openVideo } from '../platform/video/videoFiles';
 import type { Store } from './database/store';
-import type { MediaStore } from './mediaStore';
+import { VIDEO_KEY, type MediaStore } from './mediaStore';
 
 /** Where a replay's file lies: in the media store, or behind the platform's own reference. */
 type Whereabouts = { copyId: string } | { reference: string };
-
-/** Followed by a replay's id, the local value that holds its whereabouts. */
-export const VIDEO_KEY = 'video:';
 
 /** Whether the system declined to let the app read a file. */
 export const isAccessRefused = (error: unknown): boolean =>
