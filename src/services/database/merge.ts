@@ -152,6 +152,8 @@ export async function mergeBackup(
     return { ours, theirs: { ...theirs, updatedAt, fields: ours.fields ?? theirs.fields } };
   };
   const step = (pairs: Pair[]): Promise<void> => takeWinners(tx, 'backup', pairs.map(broughtBack));
+  const downloadIsHalfIn = await isUnsettled(tx);
   await inPairs(tx, entries, step, onProgress);
-  await finishMerge(tx);
+  // Settling now would act on half of that download. Its end settles both.
+  if (!downloadIsHalfIn) await finishMerge(tx);
 }

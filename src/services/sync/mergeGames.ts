@@ -1,7 +1,8 @@
 import { DEFAULT_SAFE_LIMIT } from '../../domain/records/games';
 import { gamesNamed } from '../../domain/sameGames';
-import { settle } from '../database/settle';
-import { markUnsettled, withFields } from '../database/settle/unsettled';
+import { settleAfter } from '../database/settle';
+import { followAliases } from '../database/settle/aliases';
+import { withFields } from '../database/settle/unsettled';
 import type { Transaction } from '../database/transaction';
 
 /** Moves everything in the games with this name into the oldest, which also fills its settings. */
@@ -22,7 +23,9 @@ export async function mergeGames(tx: Transaction, name: string): Promise<void> {
     updatedAt: Math.max(tx.stamps.now(), game.updatedAt + 1),
     pending: true,
   }));
-  await tx.put(merged);
-  await markUnsettled(tx, merged);
-  await settle(tx);
+  await settleAfter(tx, [...stored.keys()], async () => {
+    await tx.put(merged);
+    // The records move at once, even if namesakes must wait for a download to bring their moves.
+    await followAliases(tx);
+  });
 }
