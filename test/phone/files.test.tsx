@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openTestStore } from '../support/database';
+import { ReplayFiles } from '../../src/services/replayFiles';
 import { eraseDevice } from '../../src/services/sync/eraseDevice';
 import { tidyUp } from '../../src/services/tidyUp';
 import { pickFiles, saveFile } from '../../src/platform/files';
@@ -42,5 +43,14 @@ it('keeps an export for a day, since the app that took it may still be reading',
 it('removes exports when the device is erased', async () => {
   const shared = await exportFile();
   await eraseDevice(await openTestStore());
+  expect(shared.exists).toBe(false);
+});
+
+it('removes exports even if a video cannot be erased', async () => {
+  const store = await openTestStore();
+  const media = { save: async () => 'copy', remove: () => Promise.reject(new Error('In use')) };
+  await new ReplayFiles(store, media).attach('replay', { uri: 'file:///set.mp4' });
+  const shared = await exportFile();
+  await expect(eraseDevice(store, media)).rejects.toThrow('In use');
   expect(shared.exists).toBe(false);
 });

@@ -14,6 +14,8 @@ async function eraseLocalValues(tx: Transaction): Promise<void> {
 export async function eraseDevice(store: Store, media?: MediaStore): Promise<void> {
   await store.write(eraseRecords);
   // The local values say where the videos are, so they go last.
-  await new ReplayFiles(store, media).sweep().finally(() => store.write(eraseLocalValues));
-  forgetExportsBefore(Infinity);
+  await new ReplayFiles(store, media)
+    .sweep()
+    .finally(() => store.write(eraseLocalValues))
+    .finally(() => forgetExportsBefore(Infinity));
 }
