@@ -9,7 +9,7 @@ export const wordsIn = (query: string): string[] =>
   fold(query)
     .split(' ')
     .filter(Boolean)
-    .map((word) => word.replace(/^#(?=\p{L})/u, ''));
+    .map((word) => word.replace(/^#(?=[\p{L}\d])/u, ''));
 
 /** A folded word as it may stand in a note: `df2` is also `df+2` and `d/f+2`. */
 export function variantsOf(word: string): string[] {
@@ -22,7 +22,7 @@ export function variantsOf(word: string): string[] {
   const spelt = [direction, slashed].flatMap((start) =>
     marks.map((mark) => start + mark + buttons),
   );
-  return [...new Set(spelt)];
+  return [...new Set([...spelt, word])];
 }
 
 const lettersOf = (text: string): string =>

@@ -42,6 +42,7 @@ it.each([
   ['Écrase les boutons', 'BOUTONS ecrase'],
   ['ＥＷＧＦ ｶﾞｰﾄﾞ', 'ewgf ガード'],
   ['Step d/f+1,2 left', 'df1,2'],
+  ['Punish with qcf.2', 'qcf.2'],
 ])('finds “%s” by “%s”', async (body, query) => {
   await note(body);
   await note('Something else');
@@ -98,13 +99,28 @@ it('finds notes about a character that do not name them', async () => {
   expect(await hitsOf('replayNotes', 'jin uf4')).toEqual([]);
 });
 
-it('finds a built-in tag by its translation', async () => {
+it.each([
+  ['手癖', '手癖'],
+  ['手癖', '#手癖'],
+  ['hábito', 'habito'],
+  ['habitude', 'habitude'],
+])('finds a built-in tag that reads “%s” by “%s”', async (label, query) => {
   const replay = await app.addReplay();
   await app.add('replayNotes', { replayId: replay.id, timeSec: 1, tags: ['habit'] });
-  i18next.addResource('en', 'translation', 'replayTags.habit', '手癖');
-  expect(await hitsOf('replayNotes', '手癖')).toMatchObject([
-    { excerpt: [{ text: '#' }, { text: '手癖' }] },
+  i18next.addResource('en', 'translation', 'replayTags.habit', label);
+  expect(await hitsOf('replayNotes', query)).toMatchObject([
+    { excerpt: [{ text: '#' }, { text: label }] },
   ]);
+});
+
+it('finds a tag that begins with a digit, typed as it is shown', async () => {
+  await app.add('techs', { name: 'Wall mix', tags: ['50/50'] });
+  expect(await hitsOf('techs', '#50/50')).toMatchObject([{ record: { name: 'Wall mix' } }]);
+});
+
+it('finds a character once, though two devices each added them', async () => {
+  await app.add('characters', { name: 'Paul', sameAs: app.Paul.id });
+  expect(await hitsOf('characters', 'paul')).toMatchObject([{ id: app.Paul.id }]);
 });
 
 it('does not let a thousand matches of one kind hide the one of another', async () => {

@@ -37,7 +37,7 @@ export const SEARCHED = [
   'rankEntries',
 ] as const satisfies RecordType[];
 
-export type Searched = (typeof SEARCHED)[number];
+type Searched = (typeof SEARCHED)[number];
 
 export interface Search {
   query: string;
@@ -68,8 +68,10 @@ function wordsClause(query: string, scope: Named): Clause {
       ])
     : all(wordsIn(query));
   // A built-in tag is typed in the player's language and stored in English.
-  const [tag = ''] = readTags(query, t);
-  return fold(query).includes(fold(tag)) ? typed : anyOf([typed, holds(fold(tag))]);
+  const label = wordsIn(query).join(' ');
+  const [tag = ''] = readTags(label, t);
+  const isTranslated = tag !== label && fold(tagLabel(tag, t)) === label;
+  return isTranslated ? anyOf([typed, holds(tag)]) : typed;
 }
 
 /** The named character's moves that the rest of the query finds, then those the scan found. */
