@@ -5,7 +5,7 @@ import { DEFAULT_SAFE_LIMIT, type NotationStyle } from '../../domain/records/gam
 import { readWholeNumber } from '../../domain/text';
 import { saveGame, type Game } from '../../services/games';
 
-export interface GameValues {
+interface GameValues {
   name: string;
   mainCharacter: string;
   /** Null until chosen: the name suggests one. */
