@@ -4,14 +4,15 @@ import type { MoveIndex } from '../domain/liveNotation/moveIndex';
 import { readsAsNotation } from '../domain/liveNotation/prose';
 import { readMoves } from '../domain/liveNotation/readMoves';
 import { otherSpellings, unmarked } from '../domain/liveNotation/spellings';
-import { subjectsOf } from '../domain/liveNotation/subjects';
+import { subjectsOf, type Cast } from '../domain/liveNotation/subjects';
 import { excerptOf } from '../domain/search/excerpt';
+import { contains, type Clause } from './database/query';
 import type { Reader } from './database/reader';
-import { recordOf, type Entry } from './database/rows';
+import { entryOf, recordOf, ROW_COLUMNS, type Entry, type Row } from './database/rows';
 import type { Topic } from './database/transaction';
 import { asHits, type Quoted } from './hits';
 import { loadCast, loadIndexes } from './liveNotation';
-import { allOf, anyOf, spells } from './search/clauses';
+import { allOf, anyOf, isAbout, spells } from './search/clauses';
 
 export interface Mention extends Quoted {
   moveIds: string[];
@@ -31,8 +32,7 @@ export const MENTION_TOPICS: readonly Topic[] = [
 
 /** Past this many spellings, reading every note costs less than sifting them in SQL. */
 const MOST_NEEDLES = 40;
-/** Rows to a statement, so that a page's other reads never wait long for their turn. */
-const STRETCH = 2500;
+const NOTES_PER_READ = 100;
 
 /** Text that any note which mentions the move holds, marks aside. */
 function needlesOf({ input, name }: Mentioned): string[] {
@@ -64,23 +64,34 @@ async function readNotes(
   });
 }
 
-/** The notes that may mention the moves, last written first, a stretch of the table at a time. */
+/** A condition that every note which mentions one of the moves meets, and few others. */
+function sieveFor(moves: readonly Mentioned[], { fighters, mainId }: Cast): Clause {
+  const needles = [...new Set(moves.flatMap(needlesOf))];
+  if (needles.length > MOST_NEEDLES) return allOf([]);
+  const owners = fighters.filter(({ id }) => moves.some(({ characterId }) => characterId === id));
+  // Any note may be about the main.
+  const concerns = owners.flatMap(({ id, words }) =>
+    id === mainId ? allOf([]) : [isAbout(id), allOf(words.trim().split(' ').map(contains))],
+  );
+  return allOf([anyOf(concerns), anyOf(needles.map(spells))]);
+}
+
+/** A game's notes that pass a sieve, last written first, a few at a time. */
 async function sift(
   db: Reader,
   gameId: string,
-  moves: readonly Mentioned[],
+  sieve: Clause,
   wantsMore: (entries: Entry[]) => Promise<boolean>,
 ): Promise<void> {
-  const needles = [...new Set(moves.flatMap(needlesOf))];
-  const sieve = needles.length > MOST_NEEDLES ? allOf([]) : anyOf(needles.map(spells));
-  const [table] = await db.sql<{ last: number | null }>('SELECT max(rowid) AS last FROM records');
-  for (let last = table?.last ?? 0; last > 0; last -= STRETCH) {
-    const entries = await db.entries(
-      `rowid > ? AND rowid <= ? AND +type IN ('matchupNotes', 'replayNotes', 'techs')
-       AND +game_id = ? AND NOT deleted AND ${sieve.sql} ORDER BY rowid DESC`,
-      [last - STRETCH, last, gameId, ...sieve.params],
+  for (let before: number | undefined = Number.MAX_SAFE_INTEGER; before;) {
+    const rows: (Row & { at: number })[] = await db.sql(
+      `SELECT rowid AS at, ${ROW_COLUMNS} FROM records NOT INDEXED
+       WHERE rowid < ? AND type IN ('matchupNotes', 'replayNotes', 'techs') AND game_id = ?
+         AND NOT deleted AND ${sieve.sql} ORDER BY rowid DESC LIMIT ${NOTES_PER_READ}`,
+      [before, gameId, ...sieve.params],
     );
-    if (entries.length > 0 && !(await wantsMore(entries))) return;
+    if (rows.length > 0 && !(await wantsMore(rows.map(entryOf)))) return;
+    before = rows[NOTES_PER_READ - 1]?.at;
   }
 }
 
@@ -98,7 +109,7 @@ export async function findMentions(
   const indexes = new Map<string, MoveIndex<Move>>();
   const found: ({ entry: Entry } & Pick<Mention, 'moveIds' | 'excerpt'>)[] = [];
 
-  await sift(db, gameId, moves, async (entries) => {
+  await sift(db, gameId, sieveFor(moves, cast), async (entries) => {
     for (const { entry, text, ids } of await readNotes(db, entries, cast.mainId)) {
       const subjects = subjectsOf(text, ids, cast);
       if (!subjects.some(({ id }) => owners.has(id))) continue;
