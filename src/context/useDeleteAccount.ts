@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { Refusal } from '../domain/refusal';
+import { finishMerge } from '../services/database/merge';
 import { eraseDevice } from '../services/sync/eraseDevice';
 import { noteAccountDeleted } from '../services/sync/owner';
 import { cloudOf, useSession } from './session';
@@ -26,6 +27,8 @@ export function useDeleteAccount(): UseMutationResult<void, Error, { alsoErase: 
         throw new Refusal('account.deleteFailed');
       });
       if (alsoErase) await eraseDevice(store, services.mediaStore);
+      // The rest of a download that was half in will never come.
+      else await store.write(finishMerge);
       useSession.setState(useSession.getInitialState());
       await cloud.signOut();
       showToast(t(alsoErase ? 'account.deletedAndErased' : 'account.deleted'));

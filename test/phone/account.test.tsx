@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { isUnsettled, markUnsettled } from '../../src/services/database/settle/unsettled';
 import { launchWithGame, open, tap } from '../support/phone';
 import { FREE, LAPSED, PRO, standInCloud } from '../support/phoneCloud';
 
@@ -87,6 +88,15 @@ it('erases the device only once the account is deleted', async () => {
   await tap('Delete account');
   await screen.findByText('Account deleted and this device erased.');
   expect(await store.entries('1')).toEqual([]);
+});
+
+it('settles a download that deleting the account cuts short', async () => {
+  const { store } = await signedIn(PRO, 'Up to date');
+  await store.write(async (tx) => markUnsettled(tx, await tx.list('games')));
+  await tap('Delete account');
+  await tap('Delete account');
+  await screen.findByText(/^Account deleted/);
+  expect(await store.write(isUnsettled)).toBe(false);
 });
 
 it('merges two games of one name', async () => {
