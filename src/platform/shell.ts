@@ -8,7 +8,7 @@ void preventAutoHideAsync();
 export const hideSplash = hide;
 
 /** A phone runs one copy of the app, so its database is always free. */
-export async function claimDatabase(_onWaiting: () => void): Promise<void> {}
+export async function claimDatabase(): Promise<void> {}
 
 export function restartApp(): void {
   void reloadAppAsync();

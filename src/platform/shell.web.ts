@@ -1,18 +1,14 @@
 import type { Theme } from '../styles/theme';
 
-/** After a reload the lock takes a moment to come back from the old page. */
-const PATIENCE_MS = 500;
-
 export function hideSplash(): void {
   document.getElementById('splash')?.remove();
 }
 
 /** Only one tab can have the database open. Waits for the lock, and holds it until this tab closes. */
-export function claimDatabase(onWaiting: () => void): Promise<void> {
-  const waiting = setTimeout(onWaiting, PATIENCE_MS);
+export function claimDatabase(): Promise<void> {
   return new Promise<void>((claimed, failed) => {
     navigator.locks.request('hitstop-database', () => new Promise(() => claimed())).catch(failed);
-  }).finally(() => clearTimeout(waiting));
+  });
 }
 
 export function restartApp(): void {
