@@ -8,6 +8,7 @@ import { Text } from '../src/components/Text';
 import { useWrite } from '../src/context/actions';
 import { useStore } from '../src/context/workspace';
 import type { Transaction } from '../src/services/database/transaction';
+import { searchEverything } from '../src/services/search/searchEverything';
 import { radius, space } from '../src/styles/theme';
 import { makeStyles } from '../src/styles/useTheme';
 import { BillingControls } from './billing/BillingControls';
@@ -44,6 +45,7 @@ export function DevTools(): ReactElement {
     const hitstop = {
       store,
       loadSample: () => store.write(addPlayableSample),
+      search: searchEverything.bind(null, store),
       hideDevMenu: () => setHidden(true),
     };
     Object.assign(globalThis, { hitstop });
