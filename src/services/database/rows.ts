@@ -100,9 +100,17 @@ export async function writeRows(
   entries: readonly StoredEntry[],
   onProgress?: OnProgress,
 ): Promise<void> {
-  for (let from = 0; from < entries.length; from += ROWS_PER_STATEMENT) {
-    const rows = entries.slice(from, from + ROWS_PER_STATEMENT).map(valuesOf);
-    await driver.query(WRITE_ROWS, [JSON.stringify(rows)]);
-    onProgress?.(from + rows.length, entries.length);
+  const rowsFrom = (from: number): string =>
+    JSON.stringify(entries.slice(from, from + ROWS_PER_STATEMENT).map(valuesOf));
+  for (let done = 0, rows = rowsFrom(0); done < entries.length;) {
+    const written = driver.query(WRITE_ROWS, [rows]);
+    done = Math.min(done + ROWS_PER_STATEMENT, entries.length);
+    try {
+      // The next rows are made ready while SQLite's thread writes these.
+      rows = rowsFrom(done);
+    } finally {
+      await written;
+    }
+    onProgress?.(done, entries.length);
   }
 }
